@@ -1,0 +1,35 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@dev/(.*)$': '<rootDir>/dev/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+// Worker processes inherit the time zone, so the results do not depend on the machine.
+process.env.TZ = 'UTC';
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup-native-mocks.ts'],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/benchmarks'],
+      testMatch: ['**/*.test.ts'],
+      moduleNameMapper,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
