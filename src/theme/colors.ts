@@ -1,0 +1,61 @@
+const LIGHT_COLORS = {
+  background: '#F5F3EE',
+  surface: '#FFFFFF',
+  surfaceMuted: '#ECE9E1',
+  text: '#1D2B26',
+  textSecondary: '#4C5A54',
+  primary: '#1F4D3F',
+  onPrimary: '#FFFFFF',
+  tonal: '#DDE8E1',
+  divider: '#DEDAD0',
+  controlBorder: '#75827C',
+  warningText: '#74480A',
+  warningFill: '#F8EACB',
+  dangerText: '#A12F2A',
+  dangerFill: '#FAE4E1',
+  rain: '#1F6391',
+  heroSun: '#F2E4C0',
+  heroCloud: '#DCE4E0',
+  heroRain: '#C8DAE2',
+  heroNight: '#C9CEE0',
+  weightSheet: '#8FBFD3',
+  weightLight: '#2F7D73',
+  weightMedium: '#2F4F86',
+  weightHeavy: '#8A2F45',
+  onWeightSheet: '#0E2119',
+};
+
+export type ColorRole = keyof typeof LIGHT_COLORS;
+export type Colors = Readonly<Record<ColorRole, string>>;
+
+const DARK_COLORS: Colors = {
+  background: '#101815',
+  surface: '#1B2723',
+  surfaceMuted: '#26352F',
+  text: '#EEF2EE',
+  textSecondary: '#AEBCB5',
+  primary: '#9CD3B8',
+  onPrimary: '#0E2119',
+  tonal: '#274036',
+  divider: '#2E3D37',
+  controlBorder: '#7C8C85',
+  warningText: '#F0C679',
+  warningFill: '#33280F',
+  dangerText: '#F4A9A3',
+  dangerFill: '#3A1F1C',
+  rain: '#8FBFD3',
+  heroSun: '#6E6443',
+  heroCloud: '#50635D',
+  heroRain: '#466272',
+  heroNight: '#485174',
+  weightSheet: '#8FBFD3',
+  weightLight: '#5DB5A8',
+  weightMedium: '#6F93D6',
+  weightHeavy: '#D9788F',
+  onWeightSheet: '#0E2119',
+};
+
+export const COLORS_BY_SCHEME: Record<'light' | 'dark', Colors> = {
+  light: LIGHT_COLORS,
+  dark: DARK_COLORS,
+};
