@@ -1,0 +1,42 @@
+import type { Horse } from '@/features/horses/domain/horse';
+import type { Rug } from '@/features/wardrobe/domain/rug';
+
+import type { Decision } from './decide-action';
+
+export type Yard = Readonly<{ horses: readonly Horse[]; rugs: readonly Rug[] }>;
+
+type AllocationRule<Result> = Readonly<{
+  getDeficitC: (horse: Horse) => number;
+  decide: (horse: Horse, availableRugs: readonly Rug[]) => Result;
+}>;
+
+/**
+ * Decides for each horse in descending deficit order and withdraws each named rug, so that no rug
+ * is named twice. Returns the results by horse id.
+ */
+export function allocateRugs<Result extends Decision>(
+  { horses, rugs }: Yard,
+  { getDeficitC, decide }: AllocationRule<Result>,
+): Map<string, Result> {
+  const wearerIdByRugId = new Map(horses.map((horse) => [horse.currentRugId, horse.id]));
+  const sharedRugs = new Set<Rug>();
+  const reservedRugsByHorseId = new Map<string, Rug[]>(horses.map(({ id }) => [id, []]));
+  for (const rug of rugs) {
+    const horseId = wearerIdByRugId.get(rug.id) ?? rug.horseId;
+    if (horseId === null) sharedRugs.add(rug);
+    else reservedRugsByHorseId.get(horseId)?.push(rug);
+  }
+
+  const coldestFirst = horses
+    .map((horse) => ({ horse, deficitC: getDeficitC(horse) }))
+    .sort((first, second) => second.deficitC - first.deficitC);
+
+  const results = new Map<string, Result>();
+  for (const { horse } of coldestFirst) {
+    const reservedRugs = reservedRugsByHorseId.get(horse.id) ?? [];
+    const result = decide(horse, [...reservedRugs, ...sharedRugs]);
+    if (result.advised.rug) sharedRugs.delete(result.advised.rug);
+    results.set(horse.id, result);
+  }
+  return results;
+}
