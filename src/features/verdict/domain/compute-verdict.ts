@@ -6,7 +6,7 @@ import type { WeatherConditions } from '@/features/weather/domain/weather-condit
 
 import { assessConditions } from './assess-conditions';
 import type { ComfortRange } from './comfort-range';
-import { decideAction, type Decision } from './decide-action';
+import { decideAction, isKnownOnlyByWeight, type Decision } from './decide-action';
 import { listReasons, type Reason } from './reasons';
 import { listWarnings, type Warning } from './warnings';
 
@@ -35,9 +35,8 @@ export function computeVerdict({ horse, conditions, rugs }: VerdictInput): Verdi
   const { targetWeightG, deficitC, comfortRange } = assessment;
   const { feelsLikeC, isWet } = assessment.feelsLike;
   const decision = decideAction({ horse, targetWeightG, isWet, rugs });
-  const { action, advised } = decision;
+  const { advised } = decision;
 
-  const isWeightOnly = advised.rug === null || (action === 'leave' && horse.currentRugId === null);
   const airTempC = conditions.tempC;
   return {
     ...decision,
@@ -45,7 +44,7 @@ export function computeVerdict({ horse, conditions, rugs }: VerdictInput): Verdi
     rugId: advised.rug?.id ?? null,
     feelsLikeC,
     comfortRange,
-    requiresWaterproof: isWet && targetWeightG !== null && isWeightOnly,
+    requiresWaterproof: isWet && targetWeightG !== null && isKnownOnlyByWeight(horse, decision),
     reasons: listReasons(horse, assessment),
     warnings: listWarnings({ horse, advised, targetWeightG, deficitC, airTempC, isWet }),
     period: conditions.period,

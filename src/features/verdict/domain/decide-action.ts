@@ -65,3 +65,8 @@ export function decideAction({ horse, targetWeightG, isWet, rugs }: DecisionInpu
     isUnmatched: match === null,
   };
 }
+
+/** Whether the advice rests on a weight alone. `leave` can name a rug that is only probably worn. */
+export function isKnownOnlyByWeight(horse: Horse, { action, advised }: Decision): boolean {
+  return advised.rug === null || (action === 'leave' && horse.currentRugId === null);
+}

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { StandardWeightG } from '@/features/wardrobe/domain/rug-choice';
+import { findLowestTempC } from '@/features/weather/domain/forecast';
 import type { UpcomingHour } from '@/features/weather/domain/upcoming-hours';
 import type { WeatherConditions } from '@/features/weather/domain/weather-conditions';
 import { groupIntoRuns } from '@/infrastructure/collections';
@@ -9,7 +10,7 @@ import { getNextOccurrenceMs, type LocalClock, type TimeOfDay } from '@/infrastr
 import { allocateRugs, type Yard } from './allocate-rugs';
 import { assessConditions } from './assess-conditions';
 import { computeFitErrorC, computeTurnoutPlan, type TurnoutPlan } from './compute-turnout-plan';
-import { decideAction, type Decision } from './decide-action';
+import { decideAction, isKnownOnlyByWeight, type Decision } from './decide-action';
 import { listWarnings, type Warning } from './warnings';
 
 const MORNING_RETURN_TIME = '07:00';
@@ -65,7 +66,6 @@ export function computeYardTurnoutAdvice(
   window: TurnoutWindow,
 ): ReadonlyMap<string, TurnoutAdvice> {
   const { hourlyConditions } = window;
-  const airTempC = Math.max(...hourlyConditions.map(({ tempC }) => tempC));
 
   return allocateRugs(yard, {
     getDeficitC: (horse) =>
@@ -76,15 +76,26 @@ export function computeYardTurnoutAdvice(
       const decision = decideAction({ horse, targetWeightG, isWet, rugs });
       const { advised } = decision;
       const deficitC = Math.max(...plan.hourlyAssessments.map((hour) => hour.deficitC));
+      const airTempC = findWarningAirTempC(plan, window);
       return {
         ...decision,
         targetWeightG,
-        requiresWaterproof: isWet && targetWeightG !== null && advised.rug === null,
+        requiresWaterproof: isWet && targetWeightG !== null && isKnownOnlyByWeight(horse, decision),
         mismatches: listMismatches(plan, window),
         warnings: listWarnings({ horse, advised, targetWeightG, deficitC, airTempC, isWet }),
       };
     },
   });
+}
+
+/** The worst hour for a warning: the coldest wet one without a rug, otherwise the warmest. */
+function findWarningAirTempC(plan: TurnoutPlan, { hourlyConditions }: TurnoutWindow): number {
+  if (plan.targetWeightG === null && plan.isWet) {
+    return findLowestTempC(
+      hourlyConditions.filter((_, index) => plan.hourlyAssessments[index]?.feelsLike.isWet),
+    );
+  }
+  return Math.max(...hourlyConditions.map(({ tempC }) => tempC));
 }
 
 function listMismatches(plan: TurnoutPlan, window: TurnoutWindow): MismatchInterval[] {
