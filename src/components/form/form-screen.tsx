@@ -1,0 +1,97 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { ModalScreen } from '@/components/screen/modal-screen';
+import { contentStyles } from '@/components/screen/screen';
+import { useCloseScreen } from '@/components/screen/use-close-screen';
+import { Button } from '@/components/ui/button';
+import { useMessages } from '@/localization/messages-context';
+import type { ConfirmationRequest } from '@/services/services';
+import { useServices } from '@/services/services-context';
+
+import { useCommit } from './use-commit';
+
+/** Room for a field's error message between the field and the keyboard. */
+const KEYBOARD_CLEARANCE = 72;
+
+export type Deletion = Readonly<{
+  label: string;
+  confirmation: ConfirmationRequest;
+  onDelete: () => Promise<unknown>;
+}>;
+
+type FormScreenProps<Input extends FieldValues, Output> = Readonly<{
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  /** If this rejects, the form stays open with its input. */
+  onSave: (values: Output) => Promise<unknown>;
+  /** The label of a second save button below the fields. */
+  submitLabel?: string;
+  deletion?: Deletion;
+  children: ReactNode;
+}>;
+
+/** A modal form that validates, saves once, reports failures and guards unsaved input. */
+export function FormScreen<Input extends FieldValues, Output>(
+  props: FormScreenProps<Input, Output>,
+) {
+  const { title, form, onSave, submitLabel, deletion, children } = props;
+  const { common, forms } = useMessages();
+  const { showConfirmation } = useServices();
+  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const { commit, hasFailed, hasCommitStarted } = useCommit();
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const canLeave =
+      hasCommitStarted() ||
+      (await showConfirmation({
+        title: forms.discardTitle,
+        message: forms.discardBody,
+        confirmLabel: forms.discard,
+        cancelLabel: forms.keepEditing,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  function submitForm() {
+    Keyboard.dismiss();
+    void form.handleSubmit((values) => commit(() => onSave(values), closeScreen))();
+  }
+
+  async function confirmDeletion({ confirmation, onDelete }: Deletion) {
+    if (await showConfirmation(confirmation)) await commit(onDelete, closeScreen);
+  }
+
+  const writeError = hasFailed ? common.writeFailed : undefined;
+  const hasErrors = Object.keys(errors).length > 0;
+  return (
+    <ModalScreen
+      title={title}
+      onSave={submitForm}
+      errorMessage={hasErrors ? forms.checkFields : writeError}
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyles.list, contentStyles.spaced]}
+      >
+        {children}
+        {submitLabel !== undefined && <Button label={submitLabel} onPress={submitForm} />}
+        {deletion && (
+          <Button
+            variant="danger"
+            icon="delete"
+            label={deletion.label}
+            onPress={() => confirmDeletion(deletion)}
+          />
+        )}
+      </KeyboardAwareScrollView>
+    </ModalScreen>
+  );
+}

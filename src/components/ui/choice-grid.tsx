@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+
+import { AppText } from './app-text';
+import { RadioOption } from './radio-option';
+
+export type ChoiceOption<Value> = Readonly<{
+  value: Value;
+  label: string;
+  description?: string;
+  /** Shown above the text, which is then centered. */
+  picture?: ReactNode;
+}>;
+
+type ChoiceGridProps<Value> = Readonly<{
+  label: string;
+  options: readonly ChoiceOption<Value>[];
+  /** At the default text size. Determines the column count. */
+  minTileWidth: number;
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}>;
+
+export function ChoiceGrid<Value>(props: ChoiceGridProps<Value>) {
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = width - 2 * SPACING.lg;
+  const columnCount = Math.max(1, Math.floor(contentWidth / (props.minTileWidth * fontScale)));
+
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.grid}>
+      {props.options.map((option) => (
+        <View key={option.label} style={[styles.cell, { width: `${99.9 / columnCount}%` }]}>
+          <ChoiceTile
+            option={option}
+            isSelected={option.value === props.value}
+            onSelect={() => props.onChange(option.value)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type ChoiceTileProps = Readonly<{
+  option: ChoiceOption<unknown>;
+  isSelected: boolean;
+  onSelect: () => void;
+}>;
+
+export function ChoiceTile({ option, isSelected, onSelect }: ChoiceTileProps) {
+  const { label, description, picture } = option;
+  const textStyle = picture ? styles.centeredText : undefined;
+  return (
+    <RadioOption
+      label={description ? `${label}, ${description}` : label}
+      isSelected={isSelected}
+      onSelect={onSelect}
+      style={[styles.tile, picture ? styles.pictureTile : styles.textTile]}
+    >
+      {picture}
+      <AppText
+        variant={picture ? 'captionStrong' : 'labelStrong'}
+        style={textStyle}
+        numberOfLines={2}
+      >
+        {label}
+      </AppText>
+      {description !== undefined && (
+        <AppText variant="caption" color="textSecondary" style={textStyle}>
+          {description}
+        </AppText>
+      )}
+    </RadioOption>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { padding: SPACING.xs },
+  tile: { flexGrow: 1, paddingVertical: SPACING.sm },
+  textTile: { paddingHorizontal: SPACING.sm + 2 },
+  pictureTile: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  centeredText: { textAlign: 'center' },
+});

@@ -1,0 +1,30 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { useNowMs } from '@/infrastructure/clock';
+import type { LocalDate } from '@/infrastructure/local-time';
+import { useDateFormats } from '@/localization/date-formats-context';
+import { useServices } from '@/services/services-context';
+
+type PastDatePickerProps = Readonly<{
+  label: string;
+  value: LocalDate;
+  onChange: (date: LocalDate) => void;
+}>;
+
+/** Picks today or an earlier date. */
+export function PastDatePicker({ label, value, onChange }: PastDatePickerProps) {
+  const { DateTimePicker } = useServices();
+  const { formatDate } = useDateFormats();
+  const nowMs = useNowMs();
+  return (
+    <DateTimePicker
+      mode="date"
+      accessibilityLabel={label}
+      // Noon, because on the day of a DST change midnight may not exist.
+      value={new Date(`${value}T12:00:00`)}
+      valueText={formatDate(value)}
+      maximumDate={new Date(`${lightFormat(nowMs, 'yyyy-MM-dd')}T23:59:59`)}
+      onChange={(date) => onChange(lightFormat(date, 'yyyy-MM-dd'))}
+    />
+  );
+}
