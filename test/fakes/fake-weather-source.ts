@@ -6,6 +6,7 @@ import type {
   WeatherSource,
 } from '@/features/weather/domain/weather-source';
 import { addLocalDays } from '@/infrastructure/local-time';
+import { waitForMs } from '@dev/stand-ins/delay';
 
 export const FAKE_DELAY_MS = 3_000;
 export const FAKE_TIMEOUT_MS = 10_000;
@@ -93,8 +94,4 @@ async function simulateResponse<Value>(mode: FakeWeatherMode, value: Value): Pro
     case 'error':
       throw new Error('Forecast request failed: HTTP 500');
   }
-}
-
-function waitForMs(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
 }

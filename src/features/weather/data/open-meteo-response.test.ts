@@ -1,4 +1,4 @@
-import { buildResponse } from '@test/open-meteo/build-response';
+import { buildResponse } from '@dev/weather/build-open-meteo-response';
 import * as fc from 'fast-check';
 import { z } from 'zod';
 

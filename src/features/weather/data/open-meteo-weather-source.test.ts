@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import type { ServerResponse } from 'node:http';
 
-import { buildResponse, type ResponseOptions } from '@test/open-meteo/build-response';
+import { buildResponse, type ResponseOptions } from '@dev/weather/build-open-meteo-response';
 import {
   createJsonHandler,
   createTextHandler,
   startForecastServer,
   type ForecastServer,
-} from '@test/open-meteo/forecast-server';
+} from '@test/forecast-server';
 
 import type { DailyRecord, WeatherSource } from '../domain/weather-source';
 import { createOpenMeteoWeatherSource } from './open-meteo-weather-source';

@@ -1,0 +1,148 @@
+import type { ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+
+import { ChoiceField } from '@/components/form/choice-field';
+import { getFieldProps } from '@/components/form/field-props';
+import { RowGroup } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Stepper } from '@/components/ui/stepper';
+import { SwatchPicker } from '@/components/ui/swatch-picker';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { TextField } from '@/components/ui/text-field';
+import { HorseAvatar, HorseIllustration } from '@/illustrations/horse';
+import { COAT_PALETTES } from '@/illustrations/palettes';
+import { parseNumberInput } from '@/infrastructure/number-input';
+import { useMessages } from '@/localization/messages-context';
+
+import { BREEDS, CLIPS, COAT_COLORS, SHELTERS } from '../domain/horse';
+import type { HorseProfile } from '../domain/horse-profile';
+import { AGE_RULE, BCS_RULE, type HorseForm } from './use-horse-form';
+
+type CurrentRug = HorseProfile['currentRug'];
+
+type HorseFieldsProps = Readonly<{
+  control: HorseForm['control'];
+  renderRugField: (props: {
+    value: CurrentRug;
+    onChange: (rug: CurrentRug) => void;
+  }) => ReactElement;
+}>;
+
+export function HorseFields({ control, renderRugField }: HorseFieldsProps) {
+  const { forms, horseEditor: text } = useMessages();
+  const [coatColor, bcsText] = useWatch({ control, name: ['coatColor', 'bcs'] });
+  const conditionDescription = text.conditionDescriptions[(parseNumberInput(bcsText) ?? 0) - 1];
+
+  return (
+    <>
+      <Controller
+        control={control}
+        name="name"
+        render={(state) => (
+          <TextField
+            {...getFieldProps(state)}
+            label={forms.name}
+            placeholder={text.namePlaceholder}
+            autoCapitalize="words"
+            leading={<HorseAvatar coatColor={coatColor} size={52} />}
+          />
+        )}
+      />
+      <ChoiceField
+        control={control}
+        name="clip"
+        label={text.clip}
+        minTileWidth={94}
+        options={CLIPS.map((clip) => ({
+          value: clip,
+          label: text.clips[clip],
+          picture: <HorseIllustration coatColor={coatColor} clip={clip} height={68} />,
+        }))}
+      />
+      <ChoiceField
+        control={control}
+        name="breed"
+        label={text.breed}
+        minTileWidth={140}
+        options={BREEDS.map((breed) => ({
+          value: breed,
+          label: text.breeds[breed],
+          description: text.breedExamples[breed],
+        }))}
+      />
+      <RowGroup>
+        <Controller
+          control={control}
+          name="ageYears"
+          render={(state) => (
+            <Stepper
+              {...getFieldProps(state)}
+              label={text.age}
+              hint={text.ageUnit}
+              rule={AGE_RULE}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="bcs"
+          render={(state) => (
+            <Stepper
+              {...getFieldProps(state)}
+              label={text.condition}
+              hint={conditionDescription ?? text.conditionScale}
+              rule={BCS_RULE}
+            />
+          )}
+        />
+      </RowGroup>
+      <ChoiceField
+        control={control}
+        name="shelter"
+        label={text.shelter}
+        minTileWidth={260}
+        options={SHELTERS.map((shelter) => ({
+          value: shelter,
+          label: text.shelters[shelter],
+          description: text.shelterExamples[shelter],
+        }))}
+      />
+      <RowGroup>
+        <Controller
+          control={control}
+          name="isStabledAtNight"
+          render={({ field: { value, onChange } }) => (
+            <SwitchRow
+              label={text.stabledAtNight}
+              hint={text.stabledAtNightHint}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      </RowGroup>
+      <Controller
+        control={control}
+        name="coatColor"
+        render={(state) => (
+          <SwatchPicker
+            {...getFieldProps(state)}
+            label={text.coatColor}
+            options={COAT_COLORS.map((color) => ({
+              value: color,
+              label: text.coatColors[color],
+              color: COAT_PALETTES[color].body,
+            }))}
+          />
+        )}
+      />
+      <Section title={text.currentRug}>
+        <Controller
+          control={control}
+          name="currentRug"
+          render={(state) => renderRugField(getFieldProps(state))}
+        />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,136 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+
+import { getFieldProps } from '@/components/form/field-props';
+import { FormScreen } from '@/components/form/form-screen';
+import { Button } from '@/components/ui/button';
+import { IconText } from '@/components/ui/icon-text';
+import { ErrorNotice } from '@/components/ui/notice';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { TextField } from '@/components/ui/text-field';
+import { useSettings } from '@/features/preferences/application/use-settings';
+import { useMessages } from '@/localization/messages-context';
+import { useServices } from '@/services/services-context';
+
+import { useSaveLocation, type LocationChange } from '../application/use-weather-mutations';
+import { formatCoordinates, type Coordinates } from '../domain/coordinates';
+import { parseCoordinates } from '../domain/parse-coordinates';
+import { createPlaceFormSchema } from './place-form-schema';
+
+export function PlaceScreen({ startsWithFixedPlace }: Readonly<{ startsWithFixedPlace: boolean }>) {
+  const messages = useMessages();
+  const { place } = messages;
+  const { locationProvider } = useServices();
+  const { locationMode, placeLabel, manualLat, manualLon } = useSettings();
+  const saveLocation = useSaveLocation();
+
+  const form = useForm({
+    resolver: zodResolver(createPlaceFormSchema(messages)),
+    defaultValues: {
+      mode: startsWithFixedPlace ? 'manual' : locationMode,
+      label: placeLabel ?? '',
+      coordinates: manualLat === null ? '' : `${manualLat}, ${manualLon}`,
+    },
+  });
+  const { control } = form;
+  const [mode, coordinatesText] = useWatch({ control, name: ['mode', 'coordinates'] });
+  const parsed = parseCoordinates(coordinatesText);
+
+  async function savePlace(change: LocationChange) {
+    if (change.locationMode === 'gps') await locationProvider.requestPermission();
+    await saveLocation.mutateAsync(change);
+  }
+
+  function fillCoordinates({ lat, lon }: Coordinates) {
+    form.setValue('coordinates', `${lat}, ${lon}`, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <FormScreen title={place.title} form={form} onSave={savePlace}>
+      <SegmentedControl
+        label={place.modeLabel}
+        options={[
+          { value: 'gps', label: place.modes.gps, icon: 'locate' },
+          { value: 'manual', label: place.modes.manual, icon: 'pin' },
+        ]}
+        value={mode}
+        onChange={(nextMode) => {
+          form.setValue('mode', nextMode, { shouldDirty: true });
+          form.clearErrors();
+        }}
+      />
+      {mode === 'gps' ? (
+        <IconText icon="info" text={place.gpsExplanation} />
+      ) : (
+        <>
+          <Controller
+            control={control}
+            name="label"
+            render={(state) => (
+              <TextField
+                {...getFieldProps(state)}
+                label={place.label}
+                placeholder={place.labelPlaceholder}
+                autoCapitalize="words"
+              />
+            )}
+          />
+          <Controller
+            control={control}
+            name="coordinates"
+            render={(state) => (
+              <TextField
+                {...getFieldProps(state)}
+                label={place.coordinates}
+                placeholder={place.coordinatesPlaceholder}
+                keyboardType="numbers-and-punctuation"
+                autoCapitalize="characters"
+              />
+            )}
+          />
+          {parsed.kind === 'parsed' ? (
+            <IconText icon="pin" color="primary" text={formatCoordinates(parsed.coordinates)} />
+          ) : (
+            <IconText icon="info" text={place.coordinatesHint} />
+          )}
+          <CurrentPositionButton onLocated={fillCoordinates} />
+        </>
+      )}
+      <IconText icon="lock" text={messages.onboarding.locationPrecision} />
+    </FormScreen>
+  );
+}
+
+function CurrentPositionButton(props: Readonly<{ onLocated: (position: Coordinates) => void }>) {
+  const { place } = useMessages();
+  const { locationProvider } = useServices();
+  const {
+    mutate,
+    data: result,
+    isPending,
+  } = useMutation({
+    mutationFn: async () => {
+      await locationProvider.requestPermission();
+      return locationProvider.getPosition({ isUserInitiated: true });
+    },
+    onSuccess: (position) => {
+      if (position.kind === 'located') props.onLocated(position.coordinates);
+    },
+  });
+
+  return (
+    <>
+      <Button
+        variant="tonal"
+        icon="locate"
+        label={place.useCurrentPosition}
+        isBusy={isPending}
+        onPress={mutate}
+      />
+      {result && result.kind !== 'located' && (
+        <ErrorNotice message={place.positionErrors[result.kind]} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card, Divider } from '@/components/ui/card';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Column, SpreadRow } from '@/components/ui/layout';
+import { useUnits } from '@/features/preferences/application/use-units';
+import { useDateFormats } from '@/localization/date-formats-context';
+import { useMessages } from '@/localization/messages-context';
+import { SPACING } from '@/theme/metrics';
+
+import { useWeatherContext } from '../application/use-weather';
+import type { ActiveWeather } from '../domain/active-weather';
+import { isWetWeather } from '../domain/weather-conditions';
+import { RefreshButton } from './weather-actions';
+import { WeatherAttribution } from './weather-attribution';
+
+export function WeatherStrip({ weather }: Readonly<{ weather: ActiveWeather }>) {
+  const { common, weather: text } = useMessages();
+  const { formatDegrees, formatWind } = useUnits();
+  const { formatTimestamp } = useDateFormats();
+  const { clock, deviceUtcOffsetSeconds } = useWeatherContext();
+
+  const { conditions, overnightLowC, source } = weather;
+  const formatSource = {
+    live: text.formatLiveSource,
+    manual: text.formatManualSource,
+    saved_forecast: text.formatSavedForecastSource,
+  }[source];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.measurements}>
+        <Measurement icon="thermometer" label={text.air} value={formatDegrees(conditions.tempC)} />
+        <Measurement icon="wind" label={text.wind} value={formatWind(conditions.windKmh)} />
+        <Measurement
+          icon="rain"
+          label={text.rain}
+          value={isWetWeather(conditions) ? common.yes : common.no}
+        />
+        <Measurement icon="sun" label={text.sun} value={text.sunLevels[conditions.sun]} />
+        <Measurement
+          icon="moon"
+          label={text.low}
+          value={overnightLowC === null ? text.unknownValue : formatDegrees(overnightLowC)}
+        />
+      </View>
+      <Divider />
+      <SpreadRow>
+        <Column>
+          <AppText variant="caption" color="textSecondary">
+            {formatSource(formatTimestamp(weather.fetchedAt, clock.nowMs))}
+          </AppText>
+          {clock.utcOffsetSeconds !== deviceUtcOffsetSeconds && (
+            <AppText variant="caption" color="textSecondary">
+              {text.otherTimeZone}
+            </AppText>
+          )}
+          {source !== 'manual' && <WeatherAttribution />}
+        </Column>
+        <RefreshButton label={source === 'manual' ? text.useLive : undefined} />
+      </SpreadRow>
+    </Card>
+  );
+}
+
+type MeasurementProps = Readonly<{ icon: IconName; label: string; value: string }>;
+
+function Measurement({ icon, label, value }: MeasurementProps) {
+  return (
+    <View accessible role="img" aria-label={`${label}: ${value}`} style={styles.measurement}>
+      <Icon name={icon} color="textSecondary" />
+      <AppText variant="labelStrong" style={styles.value}>
+        {value}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.md },
+  measurements: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  measurement: { alignItems: 'center' },
+  value: { marginTop: SPACING.xs, fontVariant: ['tabular-nums'] },
+});
