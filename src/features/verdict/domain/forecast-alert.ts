@@ -12,10 +12,18 @@ const LOOK_AHEAD_HOUR_COUNT = 12;
 const MIN_RUN_HOUR_COUNT = 2;
 const LARGE_DROP_C = 8;
 
-export type ForecastAlert =
+type WeatherChange =
   | Readonly<{ kind: 'rain' | 'wind' | 'milder' | 'drier'; startMs: number }>
   | Readonly<{ kind: 'colder'; startMs: number; lowC: number }>
   | Readonly<{ kind: 'colder_tonight' | 'much_colder_tonight' | 'milder_tonight'; lowC: number }>;
+
+export type ForecastAlert = WeatherChange &
+  Readonly<{
+    /** A later change that needs a heavier rug than now, when the first needs a lighter one. */
+    reversal?: WeatherChange;
+  }>;
+
+type AssessedHour = UpcomingHour & Readonly<{ assessment: Assessment | null }>;
 
 type AlertInput = Readonly<{
   horse: Horse;
@@ -36,10 +44,24 @@ export function findForecastAlert(input: AlertInput): ForecastAlert | null {
     return compareWithTonight(horse, weather, current);
   }
 
+  const change = findChange(hours, current, (weightChange) => weightChange !== 0);
+  const heavierChange = findChange(hours, current, (weightChange) => weightChange > 0);
+  const isLighter = change?.kind === 'milder' || change?.kind === 'drier';
+  return isLighter && heavierChange ? { ...change, reversal: heavierChange } : change;
+}
+
+/** Describes the first run of hours whose target differs from the current one as `matches` asks. */
+function findChange(
+  hours: readonly AssessedHour[],
+  current: Assessment,
+  matches: (weightChange: number) => boolean,
+): WeatherChange | null {
   const run = groupIntoRuns(
     hours,
-    ({ assessment }) => assessment !== null && assessment.targetWeightG !== current.targetWeightG,
-  ).find(({ key: isDifferent, items }) => isDifferent && items.length >= MIN_RUN_HOUR_COUNT);
+    ({ assessment }) =>
+      assessment !== null &&
+      matches(compareWeights(assessment.targetWeightG, current.targetWeightG)),
+  ).find(({ key: isMatch, items }) => isMatch && items.length >= MIN_RUN_HOUR_COUNT);
   if (!run?.items[0].assessment) return null;
 
   const { startMs, assessment: upcoming } = run.items[0];

@@ -1,7 +1,6 @@
 import type { Horse } from '@/features/horses/domain/horse';
 import type { Rug } from '@/features/wardrobe/domain/rug';
-
-import { HEAVY_WEIGHT_G } from './target-weight';
+import { HEAVY_WEIGHT_G } from '@/features/wardrobe/domain/rug-choice';
 
 /** Weights at most this far apart count as the same. */
 export const SAME_WEIGHT_TOLERANCE_G = 50;

@@ -1,10 +1,8 @@
-import type { StandardWeightG } from '@/features/wardrobe/domain/rug-choice';
+import { HEAVY_WEIGHT_G, type StandardWeightG } from '@/features/wardrobe/domain/rug-choice';
 import type { NumberRange } from '@/infrastructure/numbers';
 
 /** The deficit at which each weight starts. */
 export const DEFICIT_THRESHOLD_C = { sheet: 0, light: 4, medium: 8, heavy: 13 } as const;
-
-export const HEAVY_WEIGHT_G = 300;
 
 export function getTargetWeightG(deficitC: number, isWet: boolean): StandardWeightG {
   if (deficitC <= DEFICIT_THRESHOLD_C.sheet) return null;

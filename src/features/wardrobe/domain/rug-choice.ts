@@ -5,6 +5,8 @@ import type { Rug } from './rug';
 /** The weights that a verdict can advise, lightest first. null is no rug, and 0 is a sheet. */
 export const STANDARD_WEIGHTS_G = [null, 0, 100, 200, 300] as const;
 
+export const HEAVY_WEIGHT_G = 300;
+
 export type StandardWeightG = (typeof STANDARD_WEIGHTS_G)[number];
 
 /** What a horse wears or could wear: an owned rug, a plain weight, or nothing. */
@@ -34,5 +36,5 @@ export function getWeightClass(weightG: number | null): WeightClass {
   if (weightG === null) return 'none';
   if (weightG < 50) return 'sheet';
   if (weightG <= 150) return 'light';
-  return weightG < 300 ? 'medium' : 'heavy';
+  return weightG < HEAVY_WEIGHT_G ? 'medium' : 'heavy';
 }

@@ -42,3 +42,7 @@ export function unassignOrphanedRugs(
     rug.horseId === null || horseIds.has(rug.horseId) ? rug : { ...rug, horseId: null },
   );
 }
+
+export function sortRugsByFill(rugs: readonly Rug[]): Rug[] {
+  return [...rugs].sort((first, second) => first.fillG - second.fillG);
+}
