@@ -1,0 +1,1 @@
+export { HorsesScreen as default } from '@/features/horse-management/presentation/horses-screen';

@@ -1,0 +1,1 @@
+export { ChangeRugScreen as default } from '@/features/today/presentation/change-rug-screen';

@@ -1,0 +1,1 @@
+export { ComfortGuideScreen as default } from '@/features/today/presentation/comfort-guide-screen';

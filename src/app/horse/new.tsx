@@ -1,0 +1,1 @@
+export { HorseEditorScreen as default } from '@/features/horse-management/presentation/horse-editor-screen';

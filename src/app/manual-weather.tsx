@@ -1,0 +1,1 @@
+export { ManualWeatherScreen as default } from '@/features/today/presentation/manual-weather-screen';

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { listRowStyles } from '@/components/ui/list-row';
+import { Touchable } from '@/components/ui/touchable';
+import { useUnits } from '@/features/preferences/application/use-units';
+import type { Verdict } from '@/features/verdict/domain/compute-verdict';
+import { ChoiceIcon } from '@/features/wardrobe/presentation/rug-appearance';
+import { formatChoice, formatShortFill } from '@/features/wardrobe/presentation/rug-labels';
+import { useMessages } from '@/localization/messages-context';
+import { SPACING } from '@/theme/metrics';
+import { useIsNarrow } from '@/theme/use-is-narrow';
+
+import type { DayOutlook } from '../domain/compute-week';
+
+const PERIOD_COLUMN_WIDTH = 96;
+
+/** Narrow rows have no columns; each period then carries its own icon. */
+export function PeriodColumnHeadings() {
+  const { forecast } = useMessages();
+  if (useIsNarrow()) return null;
+  return (
+    <Row aria-hidden gap="xs" style={styles.headings}>
+      {[forecast.day, forecast.night].map((heading) => (
+        <AppText key={heading} variant="caption" color="textSecondary" style={styles.periodColumn}>
+          {heading}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
+type ForecastRowProps = Readonly<{ heading: string; outlook: DayOutlook; horseId: string }>;
+
+export function ForecastRow({ heading, outlook, horseId }: ForecastRowProps) {
+  const messages = useMessages();
+  const text = messages.forecast;
+  const { formatWholeDegrees } = useUnits();
+  const isNarrow = useIsNarrow();
+  const day = outlook.day.verdicts.get(horseId);
+  const night = outlook.night.verdicts.get(horseId);
+  if (!day || !night) return null;
+
+  const range = text.formatRange(
+    formatWholeDegrees(outlook.minC),
+    formatWholeDegrees(outlook.maxC),
+  );
+  return (
+    <Touchable
+      aria-label={text.formatRowLabel(
+        heading,
+        outlook.isWet ? `${range}, ${text.rain}` : range,
+        formatChoice(day.advised, messages),
+        formatChoice(night.advised, messages),
+      )}
+      onPress={() =>
+        router.navigate({ pathname: '/forecast-day', params: { date: outlook.date, horseId } })
+      }
+      style={[listRowStyles.row, styles.row]}
+    >
+      <Column isFlexible>
+        <Row gap="xs">
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.heading}>
+            {heading}
+          </AppText>
+          {outlook.isWet && <Icon name="rain" size={18} color="rain" />}
+        </Row>
+        <AppText variant="label" color="textSecondary">
+          {range}
+        </AppText>
+      </Column>
+      <Column gap="xs" style={!isNarrow && styles.periodColumns}>
+        <PeriodCell verdict={day} isNarrow={isNarrow} />
+        <PeriodCell verdict={night} isNarrow={isNarrow} />
+      </Column>
+    </Touchable>
+  );
+}
+
+function PeriodCell({ verdict, isNarrow }: Readonly<{ verdict: Verdict; isNarrow: boolean }>) {
+  const messages = useMessages();
+  return (
+    <Row gap="xs" style={isNarrow ? styles.stackedPeriod : styles.periodColumn}>
+      {isNarrow && (
+        <Icon name={verdict.period === 'day' ? 'sun' : 'moon'} size={16} color="textSecondary" />
+      )}
+      <ChoiceIcon choice={verdict.advised} height={20} />
+      <AppText variant="labelStrong">{formatShortFill(verdict.advised, messages)}</AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  headings: { justifyContent: 'flex-end', paddingRight: SPACING.sm },
+  row: { gap: SPACING.xs, paddingRight: SPACING.sm, paddingVertical: SPACING.sm + 2 },
+  heading: { flexShrink: 1 },
+  periodColumns: { flexDirection: 'row' },
+  periodColumn: { width: PERIOD_COLUMN_WIDTH },
+  stackedPeriod: { minWidth: 120 },
+});

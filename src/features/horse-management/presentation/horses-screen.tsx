@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+
+import { Screen } from '@/components/screen/screen';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useStoredHorses } from '@/features/horses/application/use-horses';
+import { NoHorseState } from '@/features/horses/presentation/no-horse-state';
+import { useYard } from '@/features/verdict/application/use-yard';
+import { useMessages } from '@/localization/messages-context';
+
+import { listEntries } from '../domain/yard-jobs';
+import { AddHorseButton } from './add-horse-button';
+import { HorseList } from './horse-list';
+import { YardListScreen } from './yard-list-screen';
+
+export function HorsesScreen() {
+  const { billing, tabs, yardList: text } = useMessages();
+  const storedHorses = useStoredHorses();
+  const yard = useYard();
+  const [activeHorse] = yard.horses;
+
+  if (yard.horses.length > 1) return <YardListScreen />;
+  if (!activeHorse) {
+    return (
+      <Screen title={tabs.horses}>
+        <NoHorseState />
+      </Screen>
+    );
+  }
+
+  const readOnlyHorses = storedHorses.filter(({ id }) => id !== activeHorse.id);
+  const hasLapsed = readOnlyHorses.length > 0;
+  return (
+    <Screen title={tabs.horses} actions={<AddHorseButton />}>
+      <HorseList
+        header={
+          hasLapsed ? (
+            <Notice tone="warning" icon="lock" title={text.readOnlyTitle} body={text.readOnlyBody}>
+              <Button
+                variant="surface"
+                isCompact
+                label={billing.seePro}
+                onPress={() => router.navigate('/paywall')}
+              />
+            </Notice>
+          ) : undefined
+        }
+        sections={[
+          { key: 'active', title: hasLapsed ? text.active : undefined, data: listEntries(yard) },
+          {
+            key: 'read-only',
+            title: text.formatReadOnly(readOnlyHorses.length),
+            data: listEntries({ ...yard, horses: readOnlyHorses }),
+          },
+        ]}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import { useUnits } from '@/features/preferences/application/use-units';
+import { useColors } from '@/theme/use-colors';
+
+import { CHART_HOUR_COUNT, type HourlySeries, type HourPoint } from '../domain/hourly-series';
+import { ChartLabel } from './chart-label';
+import { layOutLabels } from './label-layout';
+
+const PLOT_HEIGHT = 116;
+/** The space above and below the line, where its labels go. */
+const LABEL_MARGIN = 26;
+/** Keeps a change of a degree or two from looking steep. */
+const MIN_SPAN_C = 6;
+
+export function FeelsLikePlot({
+  series,
+  width,
+}: Readonly<{ series: HourlySeries; width: number }>) {
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const { formatWholeDegrees } = useUnits();
+  const { lines, nightSpans, coldest, mildest } = series;
+
+  const hourWidth = width / CHART_HOUR_COUNT;
+  const middleC = (coldest.feelsLikeC + mildest.feelsLikeC) / 2;
+  const spanC = Math.max(MIN_SPAN_C, mildest.feelsLikeC - coldest.feelsLikeC);
+
+  function getX({ index }: HourPoint): number {
+    return (index + 0.5) * hourWidth;
+  }
+
+  function getY({ feelsLikeC }: HourPoint): number {
+    return PLOT_HEIGHT / 2 - ((feelsLikeC - middleC) / spanC) * (PLOT_HEIGHT - 2 * LABEL_MARGIN);
+  }
+
+  // The first point is repeated so that a run of a single hour is drawn as a dot.
+  const linePath = lines
+    .flatMap((line) =>
+      line.map((point, index) => {
+        const position = `${getX(point)} ${getY(point)}`;
+        return index === 0 ? `M${position} L${position}` : `L${position}`;
+      }),
+    )
+    .join(' ');
+
+  // The line never passes above its maximum or below its minimum, so labels there cannot touch it.
+  const labels = layOutLabels(
+    [
+      { point: coldest, top: getY(coldest) + 3 },
+      { point: mildest, top: getY(mildest) - LABEL_MARGIN + 3 },
+    ].map(({ point, top }) => ({
+      top,
+      text: formatWholeDegrees(point.feelsLikeC),
+      centerX: getX(point),
+    })),
+    { chartWidth: width, fontScale },
+  );
+
+  return (
+    <View>
+      <Svg width={width} height={PLOT_HEIGHT}>
+        {nightSpans.map(({ startIndex, hourCount }) => (
+          <Rect
+            key={startIndex}
+            x={startIndex * hourWidth}
+            width={hourCount * hourWidth}
+            height={PLOT_HEIGHT}
+            rx={6}
+            fill={colors.surfaceMuted}
+          />
+        ))}
+        <Path
+          d={linePath}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      {labels.map((label) => (
+        <ChartLabel key={label.left} label={label} top={label.top} />
+      ))}
+    </View>
+  );
+}

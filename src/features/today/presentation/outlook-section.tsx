@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+
+import { Icon } from '@/components/ui/icon';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { useIsPro } from '@/features/billing/application/use-entitlement';
+import type { Horse } from '@/features/horses/domain/horse';
+import { useRugs } from '@/features/wardrobe/application/use-rugs';
+import { useWeatherContext } from '@/features/weather/application/use-weather';
+import type { ActiveWeather } from '@/features/weather/domain/active-weather';
+import { listUpcomingHours } from '@/features/weather/domain/upcoming-hours';
+import { WeatherStrip } from '@/features/weather/presentation/weather-strip';
+import { useMessages } from '@/localization/messages-context';
+
+import { hasEnoughHours } from '../domain/hourly-series';
+import { HourlyChartCard } from './hourly-chart-card';
+import { PeriodPair } from './period-pair';
+import { TurnoutPlanCard } from './turnout-plan-card';
+
+type OutlookSectionProps = Readonly<{ horse: Horse; weather: ActiveWeather }>;
+
+/** Everything on Today below the main answer. */
+export function OutlookSection({ horse, weather }: OutlookSectionProps) {
+  const { comfortGuide, today } = useMessages();
+  const isPro = useIsPro();
+  const hasRugs = useRugs().length > 0;
+
+  return (
+    <>
+      {isPro && <PeriodPair horse={horse} weather={weather} />}
+      {isPro && <HourlyOutlook horse={horse} weather={weather} />}
+      <WeatherStrip weather={weather} />
+      <RowGroup>
+        <ListRow
+          leading={<Icon name="hand" color="primary" />}
+          title={comfortGuide.title}
+          subtitle={comfortGuide.rowHint}
+          onPress={() => router.navigate('/comfort-guide')}
+        />
+        {isPro && !hasRugs && (
+          <ListRow
+            leading={<Icon name="rug" color="primary" />}
+            title={today.addRugs}
+            subtitle={today.addRugsHint}
+            onPress={() => router.navigate('/rug/new')}
+          />
+        )}
+        {!isPro && (
+          <ListRow
+            leading={<Icon name="moon" color="primary" />}
+            title={today.upgradeTitle}
+            subtitle={today.upgradeBody}
+            onPress={() => router.navigate('/paywall')}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+function HourlyOutlook({ horse, weather }: OutlookSectionProps) {
+  const { hourlyChart } = useMessages();
+  const upcomingHours = listUpcomingHours(weather, useWeatherContext());
+
+  if (!hasEnoughHours(upcomingHours)) {
+    const body = weather.source === 'manual' ? hourlyChart.manualReading : hourlyChart.noForecast;
+    return <Notice tone="neutral" icon="clock" body={body} />;
+  }
+  return (
+    <>
+      <HourlyChartCard horse={horse} upcomingHours={upcomingHours} />
+      <TurnoutPlanCard horse={horse} upcomingHours={upcomingHours} />
+    </>
+  );
+}

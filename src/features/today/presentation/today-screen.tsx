@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Screen, ScrollContent } from '@/components/screen/screen';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { PullToRefresh } from '@/components/ui/refresh-control';
+import { Touchable } from '@/components/ui/touchable';
+import { useSelectedHorse } from '@/features/horses/application/horse-selection';
+import { NoHorseState } from '@/features/horses/presentation/no-horse-state';
+import { useNowVerdicts } from '@/features/verdict/application/use-yard';
+import { YardSwitcher } from '@/features/verdict/presentation/yard-switcher';
+import { useActiveWeather, useYardDate } from '@/features/weather/application/use-weather';
+import { useWeatherRefresh } from '@/features/weather/application/use-weather-refresh';
+import { usePlaceLabel } from '@/features/weather/presentation/use-place-label';
+import { useDateFormats } from '@/localization/date-formats-context';
+import { useMessages } from '@/localization/messages-context';
+import { SPACING, TOUCH_SIZE } from '@/theme/metrics';
+
+import { NoWeatherState } from './no-weather-state';
+import { NowSection } from './now-section';
+import { OutlookSection } from './outlook-section';
+
+export function TodayScreen() {
+  const { today } = useMessages();
+  const horse = useSelectedHorse();
+  const weather = useActiveWeather();
+  const verdicts = useNowVerdicts();
+  const { refreshWeather } = useWeatherRefresh();
+
+  if (!horse) {
+    return (
+      <Screen>
+        <PlaceAndDate />
+        <NoHorseState />
+      </Screen>
+    );
+  }
+
+  const verdict = verdicts?.get(horse.id);
+  return (
+    <Screen>
+      <PlaceAndDate />
+      <ScrollContent
+        testID="today-scroll-view"
+        refreshControl={<PullToRefresh onRefresh={refreshWeather} />}
+        contentContainerStyle={styles.content}
+      >
+        <YardSwitcher selectedId={horse.id} />
+        {weather && verdict ? (
+          <>
+            <NowSection horse={horse} weather={weather} verdict={verdict} />
+            <OutlookSection horse={horse} weather={weather} />
+          </>
+        ) : (
+          <NoWeatherState horse={horse} />
+        )}
+        <AppText variant="caption" color="textSecondary" style={styles.disclaimer}>
+          {today.disclaimer}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function PlaceAndDate() {
+  const { place } = useMessages();
+  const { formatDate } = useDateFormats();
+  const today = useYardDate();
+  const placeLabel = usePlaceLabel();
+  return (
+    <Row style={styles.header}>
+      <Touchable
+        aria-label={place.formatChange(placeLabel)}
+        onPress={() => router.navigate('/place')}
+        style={styles.place}
+      >
+        <Icon name="pin" size={18} />
+        <AppText
+          variant="labelStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.placeLabel}
+        >
+          {placeLabel}
+        </AppText>
+      </Touchable>
+      <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        {formatDate(today)}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg },
+  place: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs + 2,
+    minHeight: TOUCH_SIZE.minimum,
+  },
+  placeLabel: { flexShrink: 1 },
+  content: { paddingTop: 0 },
+  disclaimer: { textAlign: 'center' },
+});

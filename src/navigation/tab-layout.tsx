@@ -1,0 +1,60 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { useReminderTaps } from '@/features/reminders/application/use-reminder-taps';
+import { useMessages } from '@/localization/messages-context';
+import { TAB_BAR_HEIGHT } from '@/theme/metrics';
+
+const TABS = [
+  { route: 'index', name: 'today', icon: 'sun' },
+  { route: 'forecast', name: 'forecast', icon: 'calendar' },
+  { route: 'horses', name: 'horses', icon: 'horseshoe' },
+  { route: 'log', name: 'log', icon: 'log' },
+  { route: 'settings', name: 'settings', icon: 'settings' },
+] as const;
+
+export function TabLayout() {
+  const { tabs } = useMessages();
+  const insets = useSafeAreaInsets();
+  useReminderTaps();
+
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map(({ route, name, icon }) => (
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{
+            title: tabs[name],
+            tabBarAccessibilityLabel: tabs[name],
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={24} color={focused ? 'primary' : 'textSecondary'} />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <AppText
+                variant={focused ? 'captionStrong' : 'caption'}
+                color={focused ? 'primary' : 'textSecondary'}
+                allowFontScaling={false}
+                style={styles.label}
+              >
+                {tabs[name]}
+              </AppText>
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({ label: { fontSize: 12, lineHeight: 16 } });
