@@ -61,7 +61,7 @@ const toolingZone = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'coverage', '**/.expo', '**/expo-env.d.ts']),
+  globalIgnores(['**/build', 'coverage', '**/.expo', '**/expo-env.d.ts']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
