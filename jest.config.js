@@ -15,7 +15,12 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/setup-native-mocks.ts'],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro uses this source; in the CommonJS build that Jest would pick, worklets are not detected.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
   };
 }
 

@@ -58,7 +58,7 @@ export function HorseIllustration(props: HorseShapesProps & Readonly<{ height: n
 export function HorseAvatar({ coatColor, size }: Readonly<{ coatColor: CoatColor; size: number }>) {
   const colors = useColors();
   return (
-    <View style={[styles.avatar, { borderRadius: size / 2, backgroundColor: colors.heroCloud }]}>
+    <View style={[styles.avatar, { borderRadius: size / 2, backgroundColor: colors.avatarFill }]}>
       <Canvas viewBox="avatar" height={size}>
         <BodyShapes coatColor={coatColor} />
       </Canvas>

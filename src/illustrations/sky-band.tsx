@@ -45,7 +45,7 @@ export function SkyBand({ sky, height, children }: SkyBandProps) {
         width="100%"
         height={height}
         viewBox={`0 0 ${SKY_WIDTH} ${SKY_HEIGHT}`}
-        preserveAspectRatio="xMaxYMid slice"
+        preserveAspectRatio="xMaxYMin slice"
         style={StyleSheet.absoluteFill}
       >
         <Path

@@ -29,10 +29,11 @@ export const NORTH_AMERICAN_MESSAGES: Messages = {
       reminders: 'Pro reminds you every day to flip, change or check a blanket.',
     },
     purchaseCancelled: 'Purchase canceled. You haven’t been charged.',
-    inactive: 'More horses, the week ahead and your own blankets',
+    inactive: 'More horses, your blankets, the week ahead',
   },
   comfortGuide: {
     ...british.comfortGuide,
+    rowHint: 'How to check under the blanket',
     checkBody:
       'Slide a bare hand under the blanket, just behind the withers. Comfortably warm and dry is right. Ears and legs are a poor guide.',
     coldBody:

@@ -51,6 +51,7 @@ export function Button(props: ButtonProps) {
         { minHeight: size, minWidth: size },
         label !== undefined && styles.labeled,
         fill && { backgroundColor: colors[fill] },
+        variant === 'surface' && { borderWidth: 1, borderColor: colors.controlBorder },
         isDisabled && styles.disabled,
         props.style,
       ]}

@@ -81,6 +81,12 @@ const styles = StyleSheet.create({
   cell: { padding: SPACING.xs },
   tile: { flexGrow: 1, paddingVertical: SPACING.sm },
   textTile: { paddingHorizontal: SPACING.sm + 2 },
-  pictureTile: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  pictureTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.xs + 1,
+  },
   centeredText: { textAlign: 'center' },
 });

@@ -42,7 +42,7 @@ export const billing = {
   nothingToRestore: 'No Pro purchase was found for this store account.',
   unlocked: 'Withers Pro is on',
   active: 'Active on this phone',
-  inactive: 'More horses, the week ahead and your own rugs',
+  inactive: 'More horses, your rugs, the week ahead',
   checkFailed: 'The store couldn’t be reached to check Pro, so nothing has changed.',
   formatBuy: (price: string) => `Buy · ${price}`,
 };

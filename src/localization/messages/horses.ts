@@ -29,7 +29,7 @@ export const horseEditor = {
   breedExamples: {
     native_pony: 'Welsh, Fell, Icelandic',
     cob_draught: 'Irish Draught, Shire',
-    warmblood: 'Sport horse, Quarter Horse',
+    warmblood: 'Sport and stock horses',
     thoroughbred_arab: 'Fine-coated breeds',
   },
   age: 'Age',

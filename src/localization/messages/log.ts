@@ -9,7 +9,7 @@ export const log = {
   feedbackRequired: 'Choose too cold, fine or too warm',
   date: 'Date',
   feelsLike: 'Felt like',
-  feelsLikeHint: 'With wind, rain and sun',
+  feelsLikeHint: 'To your horse',
   rug: 'Rug worn',
   deleteEntry: 'Delete entry',
   deleteTitle: 'Delete this entry?',

@@ -10,6 +10,7 @@ export const today = {
   upgradeTitle: 'Plan the day and night',
   upgradeBody: 'Hour by hour and the week ahead, with Pro',
   disclaimer: 'General guidance, not veterinary advice.',
+  formatPeriodWarning: (period: string, warning: string) => `${period}. ${warning}`,
   formatFeelsLike: (temperature: string) => `feels like ${temperature}`,
 };
 
@@ -50,7 +51,7 @@ export const turnoutPlan = {
 
 export const comfortGuide = {
   title: 'Is my horse comfortable?',
-  rowHint: 'How to check, and how the answer is worked out',
+  rowHint: 'How to check under the rug',
   checkTitle: 'Feel behind the withers',
   checkBody:
     'Slide a bare hand under the rug, just behind the withers. Comfortably warm and dry is right. Ears and legs are a poor guide.',

@@ -53,6 +53,6 @@ export const forecastAlert = {
   formatColderTonight: (low: string) => `Colder tonight, ${low}.`,
   formatMuchColderTonight: (low: string) => `Much colder tonight, ${low}.`,
   formatMilderTonight: (low: string) => `Milder tonight, ${low}.`,
-  formatNeedsMore: (name: string) => `${name} may need more on by then.`,
-  formatNeedsLess: (name: string) => `${name} may need less on by then.`,
+  formatNeedsMore: (name: string) => `${name} may need more warmth.`,
+  formatNeedsLess: (name: string) => `${name} may get too warm.`,
 };

@@ -84,6 +84,7 @@ export const place = {
     services_disabled: 'Location services are off. Turn them on, or type the numbers.',
     position_unavailable: 'Couldn’t find where you are. Try again outdoors, or type the numbers.',
   },
+  privacyNote: 'The position is rounded to about 1 km and sent only to Open-Meteo.',
   useCurrentPosition: 'Use where I am now',
   formatChange: (label: string) => `Location: ${label}`,
 };

@@ -32,7 +32,7 @@ type PaywallScreenProps = Readonly<{
 
 export function PaywallScreen({ intent }: PaywallScreenProps) {
   const { billing, common } = useMessages();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const topInset = useModalTopInset();
   const closeScreen = useCloseScreen();
   const showToast = useShowToast();
@@ -48,7 +48,7 @@ export function PaywallScreen({ intent }: PaywallScreenProps) {
     <IntroScreen
       hero={
         <View>
-          <HerdScene height={topInset + height * 0.24} />
+          <HerdScene height={topInset + (height * 0.24) / Math.max(1, fontScale)} />
           <Button
             variant="surface"
             isCompact

@@ -11,6 +11,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 import { HorseAvatar, HorseIllustration } from '@/illustrations/horse';
 import { COAT_PALETTES } from '@/illustrations/palettes';
+import { Stage } from '@/illustrations/stage';
 import { parseNumberInput } from '@/infrastructure/number-input';
 import { useMessages } from '@/localization/messages-context';
 
@@ -56,7 +57,11 @@ export function HorseFields({ control, renderRugField }: HorseFieldsProps) {
         options={CLIPS.map((clip) => ({
           value: clip,
           label: text.clips[clip],
-          picture: <HorseIllustration coatColor={coatColor} clip={clip} height={68} />,
+          picture: (
+            <Stage>
+              <HorseIllustration coatColor={coatColor} clip={clip} height={62} />
+            </Stage>
+          ),
         }))}
       />
       <ChoiceField

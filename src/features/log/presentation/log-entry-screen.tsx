@@ -2,16 +2,17 @@ import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { ChoiceField } from '@/components/form/choice-field';
 import { getFieldProps } from '@/components/form/field-props';
 import { FormScreen } from '@/components/form/form-screen';
 import { useEditedRecord } from '@/components/form/use-edited-record';
 import { ModalScreen, RefusalScreen } from '@/components/screen/modal-screen';
 import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
 import { PastDatePicker } from '@/components/ui/past-date-picker';
 import { SpreadRow } from '@/components/ui/layout';
 import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Stepper } from '@/components/ui/stepper';
 import { useShowToast } from '@/components/ui/toast';
 import { useSelectedHorse } from '@/features/horses/application/horse-selection';
@@ -96,25 +97,16 @@ function LogEntryForm({ horse, entries, entryId }: LogEntryFormProps) {
         }
       }
     >
-      <Controller
+      <ChoiceField
         control={control}
         name="feedback"
-        render={(state) => (
-          <Section
-            title={text.formatFeedbackQuestion(horse.name)}
-            errorMessage={state.fieldState.error?.message}
-          >
-            <SegmentedControl
-              {...getFieldProps(state)}
-              label={text.formatFeedbackQuestion(horse.name)}
-              options={FEEDBACK_VALUES.map((value) => ({
-                value,
-                label: text.feedbacks[value],
-                icon: FEEDBACK_ICONS[value],
-              }))}
-            />
-          </Section>
-        )}
+        label={text.formatFeedbackQuestion(horse.name)}
+        minTileWidth={94}
+        options={FEEDBACK_VALUES.map((value) => ({
+          value,
+          label: text.feedbacks[value],
+          picture: <Icon name={FEEDBACK_ICONS[value]} size={40} color="primary" />,
+        }))}
       />
       <RowGroup>
         <SpreadRow style={styles.dateRow}>

@@ -11,6 +11,9 @@ import { layOutLabels } from './label-layout';
 const PLOT_HEIGHT = 116;
 /** The space above and below the line, where its labels go. */
 const LABEL_MARGIN = 26;
+const LABEL_GAP = 3;
+/** How many hours the label of the first point can extend across. */
+const LABEL_SPAN_HOURS = 5;
 /** Keeps a change of a degree or two from looking steep. */
 const MIN_SPAN_C = 6;
 
@@ -45,18 +48,27 @@ export function FeelsLikePlot({
     )
     .join(' ');
 
-  // The line never passes above its maximum or below its minimum, so labels there cannot touch it.
-  const labels = layOutLabels(
-    [
-      { point: coldest, top: getY(coldest) + 3 },
-      { point: mildest, top: getY(mildest) - LABEL_MARGIN + 3 },
-    ].map(({ point, top }) => ({
-      top,
+  function layOutRow(points: readonly HourPoint[], offsetY: number) {
+    const candidates = points.map((point) => ({
+      top: getY(point) + offsetY,
       text: formatWholeDegrees(point.feelsLikeC),
       centerX: getX(point),
-    })),
-    { chartWidth: width, fontScale },
-  );
+    }));
+    return layOutLabels(candidates, { chartWidth: width, fontScale });
+  }
+
+  // A label goes only on a side of its point where the line does not pass.
+  const [first, ...following] = lines.flat().filter(({ index }) => index <= LABEL_SPAN_HOURS);
+  const peaks =
+    first && following.every((point) => point.feelsLikeC <= first.feelsLikeC) ? [first] : [];
+  const troughs =
+    first && peaks.length === 0 && following.every((point) => point.feelsLikeC >= first.feelsLikeC)
+      ? [first]
+      : [];
+  const labels = [
+    ...layOutRow([mildest, ...peaks], LABEL_GAP - LABEL_MARGIN),
+    ...layOutRow([coldest, ...troughs], LABEL_GAP),
+  ];
 
   return (
     <View>
@@ -81,7 +93,7 @@ export function FeelsLikePlot({
         />
       </Svg>
       {labels.map((label) => (
-        <ChartLabel key={label.left} label={label} top={label.top} />
+        <ChartLabel key={`${label.left} ${label.top}`} label={label} top={label.top} />
       ))}
     </View>
   );

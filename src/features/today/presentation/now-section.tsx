@@ -30,7 +30,7 @@ import { VerdictHeading } from './verdict-heading';
 const HERO_HEIGHT_RANGE = { min: 112, max: 240 };
 
 /** The height of everything else that should be in view. The drawing takes the remainder. */
-const ANSWER_HEIGHT = 640;
+const ANSWER_HEIGHT = 655;
 
 function getSky(conditions: WeatherConditions): Sky {
   if (isWetWeather(conditions)) return 'rain';

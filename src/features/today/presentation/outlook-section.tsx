@@ -5,6 +5,7 @@ import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { useIsPro } from '@/features/billing/application/use-entitlement';
 import type { Horse } from '@/features/horses/domain/horse';
+import type { Warning } from '@/features/verdict/domain/warnings';
 import { useRugs } from '@/features/wardrobe/application/use-rugs';
 import { useWeatherContext } from '@/features/weather/application/use-weather';
 import type { ActiveWeather } from '@/features/weather/domain/active-weather';
@@ -17,19 +18,24 @@ import { HourlyChartCard } from './hourly-chart-card';
 import { PeriodPair } from './period-pair';
 import { TurnoutPlanCard } from './turnout-plan-card';
 
-type OutlookSectionProps = Readonly<{ horse: Horse; weather: ActiveWeather }>;
+type OutlookSectionProps = Readonly<{
+  horse: Horse;
+  weather: ActiveWeather;
+  /** Already on screen, so not repeated here. */
+  nowWarnings: readonly Warning[];
+}>;
 
 /** Everything on Today below the main answer. */
-export function OutlookSection({ horse, weather }: OutlookSectionProps) {
+export function OutlookSection(props: OutlookSectionProps) {
   const { comfortGuide, today } = useMessages();
   const isPro = useIsPro();
   const hasRugs = useRugs().length > 0;
 
   return (
     <>
-      {isPro && <PeriodPair horse={horse} weather={weather} />}
-      {isPro && <HourlyOutlook horse={horse} weather={weather} />}
-      <WeatherStrip weather={weather} />
+      {isPro && <PeriodPair {...props} />}
+      {isPro && <HourlyOutlook {...props} />}
+      <WeatherStrip weather={props.weather} />
       <RowGroup>
         <ListRow
           leading={<Icon name="hand" color="primary" />}
@@ -58,7 +64,7 @@ export function OutlookSection({ horse, weather }: OutlookSectionProps) {
   );
 }
 
-function HourlyOutlook({ horse, weather }: OutlookSectionProps) {
+function HourlyOutlook({ horse, weather, nowWarnings }: OutlookSectionProps) {
   const { hourlyChart } = useMessages();
   const upcomingHours = listUpcomingHours(weather, useWeatherContext());
 
@@ -69,7 +75,7 @@ function HourlyOutlook({ horse, weather }: OutlookSectionProps) {
   return (
     <>
       <HourlyChartCard horse={horse} upcomingHours={upcomingHours} />
-      <TurnoutPlanCard horse={horse} upcomingHours={upcomingHours} />
+      <TurnoutPlanCard nowWarnings={nowWarnings} horse={horse} upcomingHours={upcomingHours} />
     </>
   );
 }

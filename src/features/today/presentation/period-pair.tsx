@@ -10,7 +10,7 @@ import { useUnits } from '@/features/preferences/application/use-units';
 import { useYard } from '@/features/verdict/application/use-yard';
 import type { Verdict } from '@/features/verdict/domain/compute-verdict';
 import { computeYardVerdicts } from '@/features/verdict/domain/compute-yard-verdicts';
-import { WarningLines } from '@/features/verdict/presentation/advice-notes';
+import { omitRepeatedWarnings, type Warning } from '@/features/verdict/domain/warnings';
 import { ChoiceIcon } from '@/features/wardrobe/presentation/rug-appearance';
 import { formatFill, formatWeightClass } from '@/features/wardrobe/presentation/rug-labels';
 import { useWeatherContext } from '@/features/weather/application/use-weather';
@@ -20,28 +20,45 @@ import { useMessages } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 
-export function PeriodPair({ horse, weather }: Readonly<{ horse: Horse; weather: ActiveWeather }>) {
-  const { today } = useMessages();
+type PeriodPairProps = Readonly<{
+  horse: Horse;
+  weather: ActiveWeather;
+  nowWarnings: readonly Warning[];
+}>;
+
+export function PeriodPair({ horse, weather, nowWarnings }: PeriodPairProps) {
+  const { today, verdict: verdictText } = useMessages();
   const isNarrow = useIsNarrow();
   const yard = useYard();
-  const periods = listUpcomingPeriods(weather, useWeatherContext()).map(({ name, conditions }) => ({
-    name,
-    verdicts: computeYardVerdicts(yard, conditions),
-  }));
+  const yardPeriods = listUpcomingPeriods(weather, useWeatherContext()).map(
+    ({ name, conditions }) => ({
+      name,
+      verdicts: computeYardVerdicts(yard, conditions),
+    }),
+  );
+  const periods = yardPeriods.flatMap(({ name, verdicts }) => {
+    const verdict = verdicts.get(horse.id);
+    return verdict ? { title: today.periods[name], verdict } : [];
+  });
+  const warningLines = periods.flatMap(({ title, verdict }) =>
+    omitRepeatedWarnings(verdict.warnings, nowWarnings).map((warning) =>
+      today.formatPeriodWarning(title, verdictText.warnings[warning]),
+    ),
+  );
 
   if (periods.length === 0) return null;
   return (
     <>
       <Column gap="md" style={!isNarrow && styles.pair}>
-        {periods.map(({ name, verdicts }) => {
-          const verdict = verdicts.get(horse.id);
-          return (
-            <View key={name} style={!isNarrow && styles.half}>
-              {verdict && <PeriodCard title={today.periods[name]} verdict={verdict} />}
-            </View>
-          );
-        })}
+        {periods.map((period) => (
+          <View key={period.title} style={!isNarrow && styles.half}>
+            <PeriodCard {...period} />
+          </View>
+        ))}
       </Column>
+      {warningLines.map((line) => (
+        <IconText key={line} icon="warning" color="warningText" text={line} />
+      ))}
       {weather.source === 'manual' && <IconText icon="edit" text={today.periodsFromManual} />}
     </>
   );
@@ -76,7 +93,6 @@ function PeriodCard({ title, verdict }: Readonly<{ title: string; verdict: Verdi
         </AppText>
       </Column>
       {verdict.requiresWaterproof && <IconText icon="rain" text={messages.wardrobe.waterproof} />}
-      <WarningLines warnings={verdict.warnings.filter((warning) => warning !== 'young_foal')} />
     </Card>
   );
 }

@@ -51,7 +51,7 @@ export function TodayScreen() {
         {weather && verdict ? (
           <>
             <NowSection horse={horse} weather={weather} verdict={verdict} />
-            <OutlookSection horse={horse} weather={weather} />
+            <OutlookSection horse={horse} weather={weather} nowWarnings={verdict.warnings} />
           </>
         ) : (
           <NoWeatherState horse={horse} />

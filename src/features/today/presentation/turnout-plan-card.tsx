@@ -17,6 +17,7 @@ import {
   type TurnoutAdvice,
   type TurnoutWindow,
 } from '@/features/verdict/domain/turnout-advice';
+import { omitRepeatedWarnings, type Warning } from '@/features/verdict/domain/warnings';
 import { AdviceNotes, WarningLines } from '@/features/verdict/presentation/advice-notes';
 import { ChoiceIcon } from '@/features/wardrobe/presentation/rug-appearance';
 import { formatChoice } from '@/features/wardrobe/presentation/rug-labels';
@@ -27,9 +28,13 @@ import { useFormatYardTime } from '@/features/weather/presentation/use-format-ya
 import { getNextOccurrenceMs, type TimeOfDay } from '@/infrastructure/local-time';
 import { useMessages } from '@/localization/messages-context';
 
-type TurnoutPlanCardProps = Readonly<{ horse: Horse; upcomingHours: readonly UpcomingHour[] }>;
+type TurnoutPlanCardProps = Readonly<{
+  horse: Horse;
+  upcomingHours: readonly UpcomingHour[];
+  nowWarnings: readonly Warning[];
+}>;
 
-export function TurnoutPlanCard({ horse, upcomingHours }: TurnoutPlanCardProps) {
+export function TurnoutPlanCard({ horse, upcomingHours, nowWarnings }: TurnoutPlanCardProps) {
   const { turnoutPlan: text } = useMessages();
   const yard = useYard();
   const { clock } = useWeatherContext();
@@ -46,14 +51,23 @@ export function TurnoutPlanCard({ horse, upcomingHours }: TurnoutPlanCardProps) 
         <AppText role="heading" variant="bodyStrong">
           {text.question}
         </AppText>
-        <TimePicker
-          label={text.timeLabel}
-          value={returnTime}
-          onChange={(time) => setPick({ time, expiryMs: getNextOccurrenceMs(time, clock) })}
-        />
+        <Row gap="xs">
+          <TimePicker
+            label={text.timeLabel}
+            value={returnTime}
+            onChange={(time) => setPick({ time, expiryMs: getNextOccurrenceMs(time, clock) })}
+          />
+          <AppText aria-hidden variant="bodyStrong">
+            ?
+          </AppText>
+        </Row>
       </SpreadRow>
       {window && advice ? (
-        <PlanDetails horse={horse} window={window} advice={advice} />
+        <PlanDetails
+          horse={horse}
+          window={window}
+          advice={{ ...advice, warnings: omitRepeatedWarnings(advice.warnings, nowWarnings) }}
+        />
       ) : (
         <IconText icon="info" text={text.incompleteForecast} />
       )}

@@ -43,6 +43,20 @@ describe('findForecastAlert with hours', () => {
 
   const frost = { tempC: -2 };
 
+  it('adds a later frost to an earlier milder run', () => {
+    const mild = { tempC: 4 };
+    const hardFrost = { tempC: -10 };
+    const alert = findHourlyAlert(
+      { tempC: 0 },
+      { 11: mild, 12: mild, 17: hardFrost, 18: hardFrost },
+    );
+    expect(alert).toEqual({
+      kind: 'milder',
+      startMs: getTimeMs(11),
+      reversal: { kind: 'colder', startMs: getTimeMs(17), lowC: -10 },
+    });
+  });
+
   it('reports the low of a colder run whose hours have different targets', () => {
     const alert = findHourlyAlert({ tempC: 7 }, { 16: frost, 17: { tempC: -6 } });
     expect(alert).toEqual({ kind: 'colder', startMs: getTimeMs(16), lowC: -6 });

@@ -89,6 +89,11 @@ describe('computeYardTurnoutAdvice', () => {
     expect(computeAdvice(window)?.mismatches).toMatchObject([{ kind: 'too_cool', endMs }]);
   });
 
+  it('reports mismatches for the named rug when it is heavier than the target', () => {
+    const advice = computeAdvice(buildWindow([{ tempC: 0 }]), {}, [buildRug({ fillG: 200 })]);
+    expect(advice).toMatchObject({ targetWeightG: 100, mismatches: [{ kind: 'too_warm' }] });
+  });
+
   const laterRain = buildWindow([{ tempC: -4 }, { tempC: 2, raining: true }]);
 
   it('changes to a waterproof rug for rain later in the window', () => {

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { StandardWeightG } from '@/features/wardrobe/domain/rug-choice';
+import { getStandardWeightG, type StandardWeightG } from '@/features/wardrobe/domain/rug-choice';
 import { findLowestTempC } from '@/features/weather/domain/forecast';
 import type { UpcomingHour } from '@/features/weather/domain/upcoming-hours';
 import type { WeatherConditions } from '@/features/weather/domain/weather-conditions';
@@ -81,7 +81,7 @@ export function computeYardTurnoutAdvice(
         ...decision,
         targetWeightG,
         requiresWaterproof: isWet && targetWeightG !== null && isKnownOnlyByWeight(horse, decision),
-        mismatches: listMismatches(plan, window),
+        mismatches: listMismatches(plan, getStandardWeightG(advised.weightG), window),
         warnings: listWarnings({ horse, advised, targetWeightG, deficitC, airTempC, isWet }),
       };
     },
@@ -98,10 +98,15 @@ function findWarningAirTempC(plan: TurnoutPlan, { hourlyConditions }: TurnoutWin
   return Math.max(...hourlyConditions.map(({ tempC }) => tempC));
 }
 
-function listMismatches(plan: TurnoutPlan, window: TurnoutWindow): MismatchInterval[] {
+/** `weightG` is that of the advised rug, which can be a band away from the plan's target. */
+function listMismatches(
+  plan: TurnoutPlan,
+  weightG: StandardWeightG,
+  window: TurnoutWindow,
+): MismatchInterval[] {
   const hours = plan.hourlyAssessments.map((assessment, index) => ({
     startMs: window.startMs + index * millisecondsInHour,
-    errorC: computeFitErrorC(plan.targetWeightG, assessment),
+    errorC: computeFitErrorC(weightG, assessment),
   }));
   return groupIntoRuns(hours, ({ errorC }) => Math.sign(errorC))
     .filter(({ key }) => key !== 0)

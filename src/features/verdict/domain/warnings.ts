@@ -46,3 +46,16 @@ export function listWarnings(input: WarningInput): Warning[] {
   }
   return warnings.slice(0, MAX_WARNING_COUNT);
 }
+
+/** Drops what `displayed` already says, except a warning about the particular rug. */
+export function omitRepeatedWarnings(
+  warnings: readonly Warning[],
+  displayed: readonly Warning[],
+): Warning[] {
+  return warnings.filter(
+    (warning) =>
+      warning === 'not_waterproof' ||
+      warning === 'lighter_than_advised' ||
+      !displayed.includes(warning),
+  );
+}

@@ -38,3 +38,15 @@ export function getWeightClass(weightG: number | null): WeightClass {
   if (weightG <= 150) return 'light';
   return weightG < HEAVY_WEIGHT_G ? 'medium' : 'heavy';
 }
+
+const STANDARD_WEIGHT_BY_CLASS = {
+  none: null,
+  sheet: 0,
+  light: 100,
+  medium: 200,
+  heavy: HEAVY_WEIGHT_G,
+} as const;
+
+export function getStandardWeightG(weightG: number | null): StandardWeightG {
+  return STANDARD_WEIGHT_BY_CLASS[getWeightClass(weightG)];
+}

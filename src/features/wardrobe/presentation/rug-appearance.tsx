@@ -14,7 +14,7 @@ const FABRIC_BY_WEIGHT_CLASS = {
 
 /** The fill of a gauge or chart mark, and the text on it. */
 export const WEIGHT_MARK_COLORS: Record<WeightClass, { fill: ColorRole; text: ColorRole }> = {
-  none: { fill: 'surfaceMuted', text: 'text' },
+  none: { fill: 'tonal', text: 'text' },
   sheet: { fill: 'weightSheet', text: 'onWeightSheet' },
   light: { fill: 'weightLight', text: 'onPrimary' },
   medium: { fill: 'weightMedium', text: 'onPrimary' },

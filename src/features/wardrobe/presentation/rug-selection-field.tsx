@@ -11,7 +11,7 @@ import { chooseRug, chooseWeight, STANDARD_WEIGHTS_G } from '../domain/rug-choic
 import { ChoiceIcon } from './rug-appearance';
 import { formatShortFill } from './rug-labels';
 
-const RUG_TILE_WIDTH = 116;
+const RUG_TILE_WIDTH = 102;
 
 type RugSelection = Readonly<{ weightG: number | null; rugId: string | null }>;
 

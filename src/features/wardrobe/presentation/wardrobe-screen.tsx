@@ -99,7 +99,7 @@ function RugTile({ rug, usageText }: Readonly<{ rug: Rug; usageText: string }>) 
   return (
     <Touchable onPress={() => router.navigate(`/rug/${rug.id}`)} style={styles.stretched}>
       <Card style={[styles.stretched, styles.tile]}>
-        <RugStage rug={rug} height={68} />
+        <RugStage rug={rug} height={62} />
         <Column>
           <AppText variant="bodyStrong">{rug.name}</AppText>
           <AppText variant="caption" color="textSecondary">

@@ -97,7 +97,7 @@ export function PlaceScreen({ startsWithFixedPlace }: Readonly<{ startsWithFixed
           <CurrentPositionButton onLocated={fillCoordinates} />
         </>
       )}
-      <IconText icon="lock" text={messages.onboarding.locationPrecision} />
+      <IconText icon="lock" text={place.privacyNote} />
     </FormScreen>
   );
 }
