@@ -9,10 +9,15 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+type ExpoOptions = Readonly<{ cwd?: string; environment?: Record<string, string> }>;
+
 /** Runs the Expo CLI without contacting any outside host, and returns its standard output. */
-export function runExpo(args: readonly string[], environment: Record<string, string> = {}): string {
+export function runExpo(
+  args: readonly string[],
+  { cwd = ROOT_DIRECTORY, environment }: ExpoOptions = {},
+): string {
   return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: ROOT_DIRECTORY,
+    cwd,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -7,11 +7,12 @@ import createStaticHandler from 'sirv';
 
 import { ROOT_DIRECTORY, runExpo } from './expo-cli';
 
+const OUTPUT_DIRECTORY = 'build/web';
+
 export type ServedApp = Readonly<{ origin: string; close: () => void }>;
 
 async function serveDirectory(directory: string): Promise<ServedApp> {
-  // Font assets are exported below a directory whose name starts with a dot or an underscore.
-  const server = createServer(createStaticHandler(directory, { single: true, dotfiles: true }));
+  const server = createServer(createStaticHandler(directory, { single: true }));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
@@ -32,20 +33,12 @@ export function serveProductionEntry({ forecastUrl }: { forecastUrl: string }): 
 }
 
 function exportAndServe(projectDirectory: string, forecastUrl: string): Promise<ServedApp> {
-  const outputDirectory = path.join(ROOT_DIRECTORY, projectDirectory, 'build/web');
+  const cwd = path.join(ROOT_DIRECTORY, projectDirectory);
   // Metro's cache does not depend on the environment, so it would keep a previous forecastUrl.
   const cacheArgs = forecastUrl ? ['--clear'] : [];
-  runExpo(
-    [
-      'export',
-      projectDirectory,
-      '--platform',
-      'web',
-      '--output-dir',
-      outputDirectory,
-      ...cacheArgs,
-    ],
-    { EXPO_PUBLIC_FORECAST_URL: forecastUrl },
-  );
-  return serveDirectory(outputDirectory);
+  runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY, ...cacheArgs], {
+    cwd,
+    environment: { EXPO_PUBLIC_FORECAST_URL: forecastUrl },
+  });
+  return serveDirectory(path.join(cwd, OUTPUT_DIRECTORY));
 }
