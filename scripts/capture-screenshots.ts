@@ -6,7 +6,7 @@ import type { Page } from 'playwright-core';
 import { launchChromium, openPhonePage, PHONE_VIEWPORT } from '../e2e/support/browser';
 import { ROOT_DIRECTORY } from '../e2e/support/expo-cli';
 import { SCREEN_STATES, showScreenState } from '../e2e/support/screen-states';
-import { serveDevEntry } from '../e2e/support/web-export';
+import { serveApp } from '../e2e/support/web-export';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/screenshots');
 const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 568 }];
@@ -41,7 +41,7 @@ async function capturePages(page: Page, pathPrefix: string): Promise<void> {
 async function captureScreenshots(namePattern = ''): Promise<void> {
   if (namePattern === '') rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   const states = SCREEN_STATES.filter(({ name }) => new RegExp(namePattern).test(name));
-  const app = await serveDevEntry();
+  const app = await serveApp('dev');
   const browser = await launchChromium();
 
   const variants = VIEWPORTS.flatMap((viewport) =>

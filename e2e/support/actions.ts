@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 
 /** A string matches the start of the accessible name, so that a row can be named by its title. */
 function createNamePattern(name: string | RegExp): RegExp {
@@ -32,7 +32,20 @@ export function waitForText(page: Page, text: string | RegExp): Promise<void> {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
-export type HorseInput = Readonly<{ name: string; clip: string; breed: string }>;
+/** Drags a finger across `element` from its right edge. The page needs `hasTouch`. */
+export async function swipeLeft(element: Locator): Promise<void> {
+  const { right, top } = await element.evaluate((node) => node.getBoundingClientRect().toJSON());
+  const session = await element.page().context().newCDPSession(element.page());
+  for (let distance = 20; distance <= 200; distance += 20) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: distance === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: right - distance, y: top + 20 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+type HorseInput = Readonly<{ name: string; clip: string; breed: string }>;
 
 /** Fills in and saves the open editor for an unsheltered horse. */
 export async function submitHorse(page: Page, { name, clip, breed }: HorseInput): Promise<void> {

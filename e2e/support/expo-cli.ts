@@ -12,14 +12,10 @@ const OFFLINE_ENVIRONMENT = {
 type ExpoOptions = Readonly<{ cwd?: string; environment?: Record<string, string> }>;
 
 /** Runs the Expo CLI without contacting any outside host, and returns its standard output. */
-export function runExpo(
-  args: readonly string[],
-  { cwd = ROOT_DIRECTORY, environment }: ExpoOptions = {},
-): string {
+export function runExpo(args: readonly string[], options: ExpoOptions = {}): string {
   return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd,
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
+    cwd: options.cwd ?? ROOT_DIRECTORY,
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...options.environment },
     encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
