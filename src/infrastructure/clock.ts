@@ -17,7 +17,6 @@ export function useClockTicks(): void {
   useQuery({
     ...clockQueryOptions,
     refetchInterval: () => millisecondsInMinute - (Date.now() % millisecondsInMinute),
-    refetchOnWindowFocus: 'always',
     refetchOnMount: false,
   });
 }

@@ -5,7 +5,13 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // In the default network mode, work is paused while offline, including storage access.
-      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        gcTime: Infinity,
+        // `true` would skip the refetch after the clock is set back, as the data looks fresh.
+        refetchOnWindowFocus: 'always',
+      },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

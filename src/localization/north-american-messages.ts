@@ -91,7 +91,7 @@ export const NORTH_AMERICAN_MESSAGES: Messages = {
   privacy: {
     ...british.privacy,
     deviceBody:
-      'Withers has no server and no account. Your horses, blankets, log and reminders are stored only here. On iPhone they are part of your own device backup.',
+      'Withers has no server and no account. Your horses, blankets, log and reminders are stored only here. They are left out of phone backups.',
   },
   reasons: {
     ...british.reasons,

@@ -31,8 +31,8 @@ export function RootStack() {
   return (
     <ThemeProvider value={{ ...baseTheme, colors }}>
       <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={hasCompletedOnboarding}>
-          <Stack.Screen name="(tabs)" />
           {MODAL_ROUTES.map((name) => (
             <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
           ))}

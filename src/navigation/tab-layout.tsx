@@ -1,9 +1,11 @@
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { useSettings } from '@/features/preferences/application/use-settings';
 import { useReminderTaps } from '@/features/reminders/application/use-reminder-taps';
 import { useMessages } from '@/localization/messages-context';
 import { TAB_BAR_HEIGHT } from '@/theme/metrics';
@@ -16,7 +18,12 @@ const TABS = [
   { route: 'settings', name: 'settings', icon: 'settings' },
 ] as const;
 
+/** Redirects instead of being a protected route, so that `/` leads somewhere before onboarding. */
 export function TabLayout() {
+  return useSettings().hasCompletedOnboarding ? <TabNavigator /> : <Redirect href="/welcome" />;
+}
+
+function TabNavigator() {
   const { tabs } = useMessages();
   const insets = useSafeAreaInsets();
   useReminderTaps();

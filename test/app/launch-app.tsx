@@ -94,7 +94,7 @@ export function relaunchApp(options: Omit<LaunchOptions, 'stored'> = {}): Promis
 /** A read, a render, an effect, a write and another render each need a turn of the event loop. */
 const FLUSH_TURN_COUNT = 8;
 
-export async function flushUpdates(): Promise<void> {
+async function flushUpdates(): Promise<void> {
   for (let turn = 0; turn < FLUSH_TURN_COUNT; turn += 1) {
     await act(() => jest.advanceTimersByTimeAsync(1));
   }

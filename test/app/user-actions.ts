@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 
 import { applyChange } from './launch-app';
 
@@ -27,9 +27,15 @@ export function fillField(label: string, text: string): Promise<void> {
   return applyChange(() => fireEvent.changeText(field, text));
 }
 
-export function setSwitch(name: Name, value: boolean): Promise<void> {
-  const toggle = screen.getByRole('switch', { name });
+/** Testing Library does not give the Android switch a role, so it is found by its label. */
+export function setSwitch(label: Name, value: boolean): Promise<void> {
+  const toggle = screen.getByLabelText(label);
   return applyChange(() => fireEvent(toggle, 'valueChange', value));
+}
+
+export function isSwitchOn(label: Name): boolean {
+  const { props } = screen.getByLabelText(label);
+  return Platform.OS === 'ios' ? props.value : props.on;
 }
 
 /** `localTime` is an ISO date and time without an offset. */

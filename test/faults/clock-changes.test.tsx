@@ -6,6 +6,7 @@ import type { HourlyRecord } from '@/features/weather/domain/forecast';
 import type { DailyRecord } from '@/features/weather/domain/weather-source';
 import { readStore } from '@/infrastructure/storage/store';
 
+import { listForecastRows } from '../app/forecast-rows';
 import { advanceTime, applyChange, launchApp, resumeApp } from '../app/launch-app';
 import { buildFreeState, buildProState } from '../app/stored-state';
 import { enterWeather, logFeedback, openTab } from '../app/user-actions';
@@ -13,6 +14,7 @@ import { buildHorse, buildReminder } from '../builders';
 import { FIXED_DAILY_RECORDS } from '../fakes/fake-weather-source';
 import { buildForecastDay, buildHours } from '../weather-builders';
 import { openReminders } from './navigation-actions';
+import { POPULATED_STATE } from './populated-state';
 
 const STALE_WARNING = 'Weather may be out of date';
 
@@ -58,8 +60,8 @@ describe('at midnight with the app open', () => {
 
     await advanceTime(millisecondsInMinute);
 
-    expect(screen.getAllByRole('button', { name: /Day: / })).toHaveLength(6);
-    expect(screen.queryByRole('button', { name: /^Fri,/ })).toBeNull();
+    expect(listForecastRows()).toHaveLength(6);
+    expect(screen.queryByRole('button', { name: 'Fri' })).toBeNull();
   });
 
   it('a reminder moves from tomorrow to today', async () => {
@@ -166,9 +168,9 @@ describe('with the device in UTC on Friday 07:00 and the yard on Thursday 23:00'
   it('Forecast starts on the day of the yard', async () => {
     await launchApp({ stored: buildProState(), weather: { daily }, url: '/forecast' });
 
-    const [firstRow, secondRow] = screen.getAllByRole('button', { name: /Day: / });
-    expect(firstRow).toHaveAccessibleName(/^Today,/);
-    expect(secondRow).toHaveAccessibleName(/^Fri,/);
+    const [firstRow, secondRow] = listForecastRows();
+    expect(firstRow).toMatch(/^Today /);
+    expect(secondRow).toMatch(/^Fri /);
   });
 
   it('the forecast alert is in the time of the yard', async () => {
@@ -190,5 +192,47 @@ describe('with the device in UTC on Friday 07:00 and the yard on Thursday 23:00'
 
     expect(screen.getByText('Next: tomorrow 06:00')).toBeVisible();
     expect(await notificationScheduler.listScheduled()).toMatchObject([{ hour: 6, minute: 0 }]);
+  });
+});
+
+describe('on a return to the foreground with the clock set back', () => {
+  const EARLIER_TIME = '2025-01-10T05:00:00Z';
+
+  it('a live reading is fetched again', async () => {
+    const { weatherSource } = await launchApp({ stored: buildFreeState() });
+    weatherSource.setCurrent({ fetchedAt: EARLIER_TIME });
+
+    await resumeApp({ time: EARLIER_TIME });
+
+    expect(screen.getByText('Live · updated 05:00')).toBeVisible();
+  });
+
+  it('a manual reading no longer pauses fetches', async () => {
+    const { weatherSource } = await launchApp({ stored: buildFreeState() });
+    await enterWeather({ temperature: '7' });
+    weatherSource.setCurrent({ fetchedAt: EARLIER_TIME });
+
+    await resumeApp({ time: EARLIER_TIME });
+
+    expect(screen.getByText('Live · updated 05:00')).toBeVisible();
+  });
+
+  it('the entitlement is still checked', async () => {
+    const { billing } = await launchApp({ stored: POPULATED_STATE, url: '/horses' });
+    billing.setMode('lapse');
+
+    await resumeApp({ time: EARLIER_TIME });
+
+    expect(screen.getByText('Pro has ended.')).toBeVisible();
+  });
+
+  it('the notification permission is still checked', async () => {
+    const { notificationScheduler } = await launchApp({ stored: POPULATED_STATE });
+    await openReminders();
+    notificationScheduler.setPermission(false);
+
+    await resumeApp({ time: EARLIER_TIME });
+
+    expect(screen.getByText('Notifications are off.')).toBeVisible();
   });
 });

@@ -13,12 +13,13 @@ import {
   pressButton,
   pullToRefresh,
   selectOption,
+  isSwitchOn,
+  setSwitch,
 } from '../app/user-actions';
 import { buildForecast, buildHours } from '../weather-builders';
 import { FORM_CASES, queryFormHeading } from './form-cases';
 import { fillPlaceForm, openHorse, openReminders, openRug } from './navigation-actions';
 import { BRAMBLE_LOG_STORE, POPULATED_STATE } from './populated-state';
-import { getReminderSwitch, setReminderSwitch } from './reminder-switch';
 import { readRawEntries, rejectWrites, restoreStorage } from './storage-faults';
 
 const WRITE_FAILED = /That couldn’t be saved/;
@@ -158,10 +159,10 @@ describe('a one-tap action', () => {
     await openReminders();
     rejectWrites();
 
-    await setReminderSwitch('Bramble', false);
+    await setSwitch(/^Reminder .*Bramble$/, false);
 
     expect(screen.getByText(WRITE_FAILED)).toBeVisible();
-    expect(getReminderSwitch('Bramble').props.value).toBe(true);
+    expect(isSwitchOn(/^Reminder .*Bramble$/)).toBe(true);
     expect(await notificationScheduler.listScheduled()).toHaveLength(2);
   });
 

@@ -7,11 +7,10 @@ import { SLOW_BILLING_MS } from '@dev/stand-ins/fake-billing';
 
 import { advanceTime, applyChange, launchApp } from '../app/launch-app';
 import { buildFreeState, readStoredHorses } from '../app/stored-state';
-import { fillField, openTab, pressButton, selectOption } from '../app/user-actions';
+import { fillField, openTab, pressButton, selectOption, setSwitch } from '../app/user-actions';
 import { FORM_CASES, queryFormHeading } from './form-cases';
 import { openHorse, openReminders, openRug } from './navigation-actions';
 import { POPULATED_STATE } from './populated-state';
-import { setReminderSwitch } from './reminder-switch';
 import { delayWrites, restoreStorage } from './storage-faults';
 
 const WRITE_DELAY_MS = 500;
@@ -64,8 +63,8 @@ describe('a second edit while the first is being written', () => {
     await openReminders();
     delayWrites(WRITE_DELAY_MS);
 
-    await setReminderSwitch('Bramble', false);
-    await setReminderSwitch('Juno', false);
+    await setSwitch(/^Reminder .*Bramble$/, false);
+    await setSwitch(/^Reminder .*Juno$/, false);
     await finishDelayedWrites();
 
     expect(await readStore(remindersStore)).toMatchObject([{ enabled: false }, { enabled: false }]);
@@ -76,8 +75,8 @@ describe('a second edit while the first is being written', () => {
     await openReminders();
     delayWrites(WRITE_DELAY_MS);
 
-    await setReminderSwitch('Bramble', false);
-    await setReminderSwitch('Bramble', true);
+    await setSwitch(/^Reminder .*Bramble$/, false);
+    await setSwitch(/^Reminder .*Bramble$/, true);
     await finishDelayedWrites();
 
     expect(await readStore(remindersStore)).toEqual(POPULATED_STATE.reminders);

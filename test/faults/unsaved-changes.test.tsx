@@ -1,11 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 
-import { applyChange, launchApp } from '../app/launch-app';
+import { advanceTime, applyChange, launchApp } from '../app/launch-app';
 import { fillField, pressButton } from '../app/user-actions';
 import { FORM_CASES, queryFormHeading } from './form-cases';
 import { openHorse } from './navigation-actions';
-import { POPULATED_STATE } from './populated-state';
+import { JUNO, POPULATED_STATE } from './populated-state';
 import { rejectWrites, restoreStorage } from './storage-faults';
 
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -102,4 +103,50 @@ it('still asks after a failed save', async () => {
   await pressButton('Cancel');
 
   expect(screen.getByDisplayValue('Bramble II')).toBeVisible();
+});
+
+it('asks once on a double tap on Cancel', async () => {
+  const { showConfirmation } = await launchWithEditedHorse();
+  const cancelButton = screen.getByRole('button', { name: 'Cancel' });
+
+  await applyChange(() => {
+    fireEvent.press(cancelButton);
+    fireEvent.press(cancelButton);
+  });
+
+  expect(screen.getByRole('heading', { name: 'Horses' })).toBeVisible();
+  expect(showConfirmation).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the input when Cancel is pressed during a save that then fails', async () => {
+  const { showConfirmation } = await launchWithEditedHorse();
+  showConfirmation.mockResolvedValue(false);
+  rejectWrites({ delayMs: 500 });
+
+  await pressButton('Save');
+  await pressButton('Cancel');
+  await advanceTime(500);
+
+  expect(screen.getByText(/That couldn’t be saved/)).toBeVisible();
+  expect(screen.getByDisplayValue('Bramble II')).toBeVisible();
+});
+
+describe('a notification tapped over an edited form', () => {
+  it('leaves the form open on Keep editing', async () => {
+    const { notificationScheduler, showConfirmation } = await launchWithEditedHorse();
+    showConfirmation.mockResolvedValue(false);
+
+    await applyChange(() => notificationScheduler.simulateTap(JUNO.id));
+
+    expect(screen.getByDisplayValue('Bramble II')).toBeVisible();
+  });
+
+  it('closes the form and opens its horse on Discard', async () => {
+    const { notificationScheduler } = await launchWithEditedHorse();
+
+    await applyChange(() => notificationScheduler.simulateTap(JUNO.id));
+
+    expect(screen.getByText(/^Now · Juno/)).toBeVisible();
+    expect(router.canDismiss()).toBe(false);
+  });
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { listForecastRows } from '../app/forecast-rows';
 import { advanceTime, launchApp, relaunchApp } from '../app/launch-app';
 import { buildProState } from '../app/stored-state';
 import { pressButton, selectOption } from '../app/user-actions';
@@ -15,21 +16,18 @@ const weather = buildHourlyWeather({
   '2025-01-11T18:00Z': { tempC: -5 },
 });
 
-function listRowLabels(): string[] {
-  const rows = screen.getAllByRole('button', { name: /Day: .* Night: / });
-  return rows.map(({ props }) => props.accessibilityLabel);
-}
-
 it('shows a day’s range, rain and both rugs', async () => {
   await launchApp({ stored: buildProState(), weather, url });
 
-  expect(listRowLabels()[1]).toBe('Sat, −5° to 6°, Rain. Day: Light, 100 g. Night: Medium, 200 g.');
+  expect(listForecastRows()[1]).toBe(
+    'Sat | Rain | −5° to 6° | Day: Light, 100 g | Night: Medium, 200 g',
+  );
 });
 
 it('shows the reasoning for both periods of a tapped row', async () => {
   await launchApp({ stored: buildProState(), weather, url });
 
-  await pressButton(/^Sat,/);
+  await pressButton('Sat');
 
   expect(screen.getByRole('heading', { name: 'Day · Bramble' })).toBeVisible();
   expect(screen.getByText('wet −6°')).toBeVisible();
@@ -45,10 +43,10 @@ it('lists a row per day and horse under "All", naming a rug once in each period'
   await selectOption('All');
 
   const dayRows = [
-    'Bramble, −1° to 6°. Day: No rug. Night: Medium, 200 g.',
-    'Juno, −1° to 6°. Day: Navy turnout, 250 g. Night: Navy turnout, 250 g.',
+    'Bramble | −1° to 6° | Day: No rug | Night: Medium, 200 g',
+    'Juno | −1° to 6° | Day: Navy turnout, 250 g | Night: Navy turnout, 250 g',
   ];
-  expect(listRowLabels()).toEqual([...dayRows, ...dayRows]);
+  expect(listForecastRows()).toEqual([...dayRows, ...dayRows]);
 });
 
 it('shows the stored forecast offline with its time, without past days', async () => {
@@ -57,7 +55,7 @@ it('shows the stored forecast offline with its time, without past days', async (
   await relaunchApp({ time: '2025-01-12T09:00:00Z', isOnline: false, url });
 
   expect(screen.getByText('No signal. As of Fri 07:00.')).toBeVisible();
-  const dayNames = listRowLabels().map((label) => label.split(',')[0]);
+  const dayNames = listForecastRows().map((label) => label.split(' | ')[0]);
   expect(dayNames).toEqual(['Today', 'Mon', 'Tue', 'Wed', 'Thu']);
 });
 
@@ -67,7 +65,7 @@ it('shows a loading state until the first forecast arrives', async () => {
 
   await advanceTime(FAKE_DELAY_MS);
 
-  expect(listRowLabels()).toHaveLength(7);
+  expect(listForecastRows()).toHaveLength(7);
 });
 
 it('offers a place when there is no location', async () => {
@@ -83,5 +81,5 @@ it('offers a retry when there is no data', async () => {
 
   await pressButton('Try again');
 
-  expect(listRowLabels()).toHaveLength(7);
+  expect(listForecastRows()).toHaveLength(7);
 });

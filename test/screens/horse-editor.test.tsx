@@ -10,6 +10,7 @@ import {
   openTab,
   pressButton,
   selectOption,
+  setSwitch,
 } from '../app/user-actions';
 import { buildHorse, buildLogEntry, buildReminder, buildRug } from '../builders';
 import {
@@ -19,7 +20,6 @@ import {
   expectRow,
   JUNO,
   rejectNextConfirmation,
-  toggleSwitch,
 } from './support';
 
 async function openEditor(name: string) {
@@ -73,7 +73,7 @@ it('ignores wind and rain for a stabled horse until 05:00', async () => {
   await launchApp({ stored: buildFreeState(), weather: buildHourlyWeather(timeline, time), time });
 
   await openEditor('Bramble');
-  await toggleSwitch('Stabled at night');
+  await setSwitch('Stabled at night', true);
   await pressButton('Save');
   await openTab('Today');
   expect(screen.getByText('Feels like 6°C')).toBeVisible();

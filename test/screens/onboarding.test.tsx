@@ -55,3 +55,20 @@ it.each(['/settings/reminders', '/manual-weather'])(
     expect(screen.getByRole('button', { name: 'Add my horse' })).toBeVisible();
   },
 );
+
+it('continues to the location prompt after a link to the horse editor', async () => {
+  await launchApp({ url: '/horse/new' });
+
+  await fillHorseForm();
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Use my location' })).toBeVisible();
+});
+
+it('leads from an unknown link to the welcome screen before onboarding', async () => {
+  await launchApp({ url: '/no-such-route' });
+
+  await pressButton('Go to Today');
+
+  expect(screen.getByRole('button', { name: 'Add my horse' })).toBeVisible();
+});

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { unconnectedBilling } from '@/features/billing/data/unconnected-billing';
 import { SLOW_BILLING_MS, type BillingMode } from '@dev/stand-ins/fake-billing';
 
+import { listForecastRows } from '../app/forecast-rows';
 import { advanceTime, createDevice, launchApp } from '../app/launch-app';
 import { buildFreeState } from '../app/stored-state';
 import { fillHorseForm, openTab, pressButton } from '../app/user-actions';
@@ -16,7 +17,7 @@ async function openPaywall(billing: BillingMode) {
 }
 
 function expectUnlockedForecast() {
-  expect(screen.getAllByRole('button', { name: /Day: .* Night: / })).toHaveLength(7);
+  expect(listForecastRows()).toHaveLength(7);
 }
 
 it('waits for the price and the purchase, then returns to the unlocked screen', async () => {

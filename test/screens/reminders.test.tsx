@@ -3,9 +3,9 @@ import { Linking, Platform } from 'react-native';
 
 import { applyChange, launchApp, resumeApp } from '../app/launch-app';
 import { buildProState } from '../app/stored-state';
-import { openTab, pickDateTime, pressButton, selectOption } from '../app/user-actions';
+import { openTab, pickDateTime, pressButton, selectOption, setSwitch } from '../app/user-actions';
 import { buildReminder } from '../builders';
-import { BRAMBLE, expectRow, JUNO, toggleSwitch } from './support';
+import { BRAMBLE, expectRow, JUNO } from './support';
 
 const url = '/settings/reminders';
 const horses = [BRAMBLE, JUNO];
@@ -40,11 +40,11 @@ it('replaces the notification when a reminder is edited', async () => {
 it('cancels and reschedules with the switch', async () => {
   const { notificationScheduler } = await launchApp({ stored, url });
 
-  await toggleSwitch(/^Reminder at 17:00/);
+  await setSwitch(/^Reminder at 17:00/, false);
   expect(screen.getByText('Off')).toBeVisible();
   expect(await notificationScheduler.listScheduled()).toEqual([]);
 
-  await toggleSwitch(/^Reminder at 17:00/);
+  await setSwitch(/^Reminder at 17:00/, true);
   expect(await notificationScheduler.listScheduled()).toHaveLength(1);
 });
 
@@ -95,4 +95,14 @@ it('opens a tapped notification’s horse on Today from the Settings stack', asy
   await applyChange(() => notificationScheduler.simulateTap(JUNO.id));
 
   expect(screen.getByText(/^Now · Juno/)).toBeVisible();
+});
+
+it('opens a tapped notification’s horse on Today and closes an open modal', async () => {
+  const { notificationScheduler } = await launchApp({ stored, url });
+  await pressButton('Add reminder');
+
+  await applyChange(() => notificationScheduler.simulateTap(JUNO.id));
+
+  expect(screen.getByText(/^Now · Juno/)).toBeVisible();
+  expect(screen.queryByText('New reminder', { includeHiddenElements: true })).toBeNull();
 });

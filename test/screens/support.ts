@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Children } from 'react';
 
 import { FORECAST_DAY_COUNT, type HourlyRecord } from '@/features/weather/domain/forecast';
@@ -6,7 +6,7 @@ import type { DailyRecord } from '@/features/weather/domain/weather-source';
 import { addLocalDays } from '@/infrastructure/local-time';
 import type { DeviceLocale } from '@/services/services';
 
-import { applyChange, START_TIME, type Device } from '../app/launch-app';
+import { START_TIME, type Device } from '../app/launch-app';
 import { buildHorse } from '../builders';
 import type { FakeWeatherOptions } from '../fakes/fake-weather-source';
 import { buildForecastDay, buildHours } from '../weather-builders';
@@ -92,11 +92,4 @@ export function expectFieldError(label: string, message: string): void {
 
 export function rejectNextConfirmation(device: Device): void {
   device.showConfirmation.mockResolvedValueOnce(false);
-}
-
-/** Testing Library does not give the Android switch a role, so it is found by its label. */
-export function toggleSwitch(label: string | RegExp): Promise<void> {
-  const toggle = screen.getByLabelText(label);
-  const isOn = toggle.props.value ?? toggle.props.on;
-  return applyChange(() => fireEvent(toggle, 'valueChange', !isOn));
 }

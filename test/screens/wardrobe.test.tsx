@@ -2,16 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../app/launch-app';
 import { buildProState } from '../app/stored-state';
-import { fillField, openTab, pressButton, selectOption } from '../app/user-actions';
+import { fillField, openTab, pressButton, selectOption, setSwitch } from '../app/user-actions';
 import { buildHorse, buildLogEntry, buildRug } from '../builders';
-import {
-  BRAMBLE,
-  buildConstantWeather,
-  expectFieldError,
-  expectRow,
-  JUNO,
-  toggleSwitch,
-} from './support';
+import { BRAMBLE, buildConstantWeather, expectFieldError, expectRow, JUNO } from './support';
 
 const url = '/settings/wardrobe';
 
@@ -31,8 +24,8 @@ it('adds a rug with every field from the empty state', async () => {
   await pressButton('Add rug');
   await fillField('Name', 'Winter stable');
   await fillField('Fill', '220');
-  await toggleSwitch('Waterproof');
-  await toggleSwitch('Neck cover');
+  await setSwitch('Waterproof', false);
+  await setSwitch('Neck cover', true);
   await selectOption('Red');
   await selectOption('Bramble');
   await pressButton('Save');
@@ -117,4 +110,11 @@ it('records an owned rug, which another horse then cannot take', async () => {
   await pressButton('I changed the rug');
   expectRow('Navy turnout', 'On Bramble');
   expect(screen.getByRole('button', { name: 'Navy turnout' })).toBeDisabled();
+});
+
+// The native switch reads only accessibilityLabel; unlike View, it does not convert aria-label.
+it('gives the native switch a label for screen readers', async () => {
+  await launchApp({ stored: buildProState(), url: '/rug/new' });
+
+  expect(screen.getByLabelText('Waterproof')).toHaveProp('accessibilityLabel', 'Waterproof');
 });

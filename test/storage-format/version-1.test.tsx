@@ -9,6 +9,7 @@ import { rugsStore } from '@/features/wardrobe/data/rugs-store';
 import { forecastStore, readingsStore } from '@/features/weather/data/weather-stores';
 import { readStore, serializeValue, type Store } from '@/infrastructure/storage/store';
 
+import { listForecastRows } from '../app/forecast-rows';
 import { launchApp } from '../app/launch-app';
 import { pressButton } from '../app/user-actions';
 // Installed apps hold data in this format. A schema change needs a migration, not an edit here.
@@ -122,7 +123,7 @@ describe('the app', () => {
   it('shows the forecast day', async () => {
     await launchOffline('/forecast');
 
-    expect(screen.getByRole('button', { name: /^Today, 32° to 50°/ })).toBeVisible();
+    expect(listForecastRows()[0]).toMatch(/^Today .*32° to 50°/);
   });
 
   it('shows the forecast hour once the readings are stale', async () => {

@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -14,6 +12,7 @@ import type { ConfirmationRequest } from '@/services/services';
 import { useServices } from '@/services/services-context';
 
 import { useCommit } from './use-commit';
+import { useDiscardGuard } from './use-discard-guard';
 
 /** Room for a field's error message between the field and the keyboard. */
 const KEYBOARD_CLEARANCE = 72;
@@ -42,22 +41,10 @@ export function FormScreen<Input extends FieldValues, Output>(
   const { title, form, onSave, submitLabel, deletion, children } = props;
   const { common, forms } = useMessages();
   const { showConfirmation } = useServices();
-  const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { commit, hasFailed, hasCommitStarted } = useCommit();
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    const canLeave =
-      hasCommitStarted() ||
-      (await showConfirmation({
-        title: forms.discardTitle,
-        message: forms.discardBody,
-        confirmLabel: forms.discard,
-        cancelLabel: forms.keepEditing,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
-  });
+  const { commit, hasFailed, hasCommitted } = useCommit();
+  useDiscardGuard(isDirty, hasCommitted);
 
   function submitForm() {
     Keyboard.dismiss();

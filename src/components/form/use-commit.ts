@@ -4,23 +4,24 @@ import { playSuccessHaptic } from '@/components/ui/haptics';
 
 /** Runs the one write that completes a screen. Calls during it, or after it succeeds, are ignored. */
 export function useCommit() {
-  const hasStartedRef = useRef(false);
+  const phaseRef = useRef<'idle' | 'writing' | 'committed'>('idle');
   const [hasFailed, setHasFailed] = useState(false);
 
   async function commit(write: () => Promise<unknown>, onSuccess?: () => void): Promise<void> {
-    if (hasStartedRef.current) return;
-    hasStartedRef.current = true;
+    if (phaseRef.current !== 'idle') return;
+    phaseRef.current = 'writing';
     setHasFailed(false);
     try {
       await write();
     } catch {
-      hasStartedRef.current = false;
+      phaseRef.current = 'idle';
       setHasFailed(true);
       return;
     }
+    phaseRef.current = 'committed';
     playSuccessHaptic();
     onSuccess?.();
   }
 
-  return { commit, hasFailed, hasCommitStarted: () => hasStartedRef.current };
+  return { commit, hasFailed, hasCommitted: () => phaseRef.current === 'committed' };
 }

@@ -11,7 +11,8 @@ export function Toggle({ label, value, onChange }: ToggleProps) {
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      // Unlike View, the native switch does not read aria-label.
+      accessibilityLabel={label}
       value={value}
       hitSlop={12}
       trackColor={{ false: colors.controlBorder, true: colors.switchTrack }}

@@ -9,6 +9,7 @@ export function getStoreQueryOptions<T>(store: Store<T>) {
     queryKey: [...STORAGE_QUERY_KEY, store.key],
     queryFn: () => readStore(store),
     staleTime: Infinity,
+    refetchOnWindowFocus: false,
     // A failed read waits for the user's Retry.
     retryOnMount: false,
   });

@@ -13,6 +13,4 @@ export const forecast = {
   formatUpdated: (time: string) => `Updated ${time}`,
   formatDayConditions: (high: string, wind: string) => `High of ${high} · wind ${wind}`,
   formatNightConditions: (low: string, wind: string) => `Low of ${low} · wind ${wind}`,
-  formatRowLabel: (heading: string, weather: string, dayRug: string, nightRug: string) =>
-    `${heading}, ${weather}. Day: ${dayRug}. Night: ${nightRug}.`,
 };

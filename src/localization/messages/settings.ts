@@ -22,7 +22,7 @@ export const privacy = {
   title: 'Privacy',
   deviceTitle: 'Your data stays on this phone',
   deviceBody:
-    'Withers has no server and no account. Your horses, rugs, log and reminders are stored only here. On iPhone they are part of your own device backup.',
+    'Withers has no server and no account. Your horses, rugs, log and reminders are stored only here. They are left out of phone backups.',
   locationTitle: 'Location is only for the forecast',
   locationBody:
     'A position rounded to about 1 km goes to Open-Meteo, which may keep it in its logs for 90 days. With a fixed place, your phone’s location isn’t used.',

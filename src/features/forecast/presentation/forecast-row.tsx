@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -36,8 +36,7 @@ export function PeriodColumnHeadings() {
 type ForecastRowProps = Readonly<{ heading: string; outlook: DayOutlook; horseId: string }>;
 
 export function ForecastRow({ heading, outlook, horseId }: ForecastRowProps) {
-  const messages = useMessages();
-  const text = messages.forecast;
+  const { forecast: text } = useMessages();
   const { formatWholeDegrees } = useUnits();
   const isNarrow = useIsNarrow();
   const day = outlook.day.verdicts.get(horseId);
@@ -50,12 +49,6 @@ export function ForecastRow({ heading, outlook, horseId }: ForecastRowProps) {
   );
   return (
     <Touchable
-      aria-label={text.formatRowLabel(
-        heading,
-        outlook.isWet ? `${range}, ${text.rain}` : range,
-        formatChoice(day.advised, messages),
-        formatChoice(night.advised, messages),
-      )}
       onPress={() =>
         router.navigate({ pathname: '/forecast-day', params: { date: outlook.date, horseId } })
       }
@@ -66,7 +59,11 @@ export function ForecastRow({ heading, outlook, horseId }: ForecastRowProps) {
           <AppText variant="bodyStrong" numberOfLines={2} style={styles.heading}>
             {heading}
           </AppText>
-          {outlook.isWet && <Icon name="rain" size={18} color="rain" />}
+          {outlook.isWet && (
+            <View role="img" aria-label={text.rain}>
+              <Icon name="rain" size={18} color="rain" />
+            </View>
+          )}
         </Row>
         <AppText variant="label" color="textSecondary">
           {range}
@@ -83,7 +80,12 @@ export function ForecastRow({ heading, outlook, horseId }: ForecastRowProps) {
 function PeriodCell({ verdict, isNarrow }: Readonly<{ verdict: Verdict; isNarrow: boolean }>) {
   const messages = useMessages();
   return (
-    <Row gap="xs" style={isNarrow ? styles.stackedPeriod : styles.periodColumn}>
+    <Row
+      role="img"
+      aria-label={`${messages.forecast[verdict.period]}: ${formatChoice(verdict.advised, messages)}`}
+      gap="xs"
+      style={isNarrow ? styles.stackedPeriod : styles.periodColumn}
+    >
       {isNarrow && (
         <Icon name={verdict.period === 'day' ? 'sun' : 'moon'} size={16} color="textSecondary" />
       )}

@@ -1,25 +1,14 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ScrollContent } from '@/components/screen/screen';
 import { StorageErrorState } from '@/components/screen/storage-error-state';
-import { useMessages } from '@/localization/messages-context';
-import { useColors } from '@/theme/use-colors';
+import { Spinner } from '@/components/ui/spinner';
 
 import type { useLog } from '../application/use-log';
 
 /** The loading and error states of a log. */
 export function UnloadedLog({ log }: Readonly<{ log: ReturnType<typeof useLog> }>) {
-  const { common } = useMessages();
-  const colors = useColors();
-  if (!log.error) {
-    return (
-      <ActivityIndicator
-        aria-label={common.loading}
-        color={colors.primary}
-        style={styles.spinner}
-      />
-    );
-  }
+  if (!log.error) return <Spinner style={styles.spinner} />;
   return (
     <ScrollContent>
       <StorageErrorState

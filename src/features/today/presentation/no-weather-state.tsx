@@ -1,6 +1,5 @@
-import { ActivityIndicator } from 'react-native';
-
 import { EmptyState } from '@/components/ui/empty-state';
+import { Spinner } from '@/components/ui/spinner';
 import type { Horse } from '@/features/horses/domain/horse';
 import { useWeatherRefresh } from '@/features/weather/application/use-weather-refresh';
 import {
@@ -8,19 +7,17 @@ import {
   RefreshRecoveryButtons,
 } from '@/features/weather/presentation/weather-actions';
 import { useMessages } from '@/localization/messages-context';
-import { useColors } from '@/theme/use-colors';
 
 /** Today before the first reading: either it is being fetched, or something prevented that. */
 export function NoWeatherState({ horse }: Readonly<{ horse: Horse }>) {
-  const { common, weather } = useMessages();
-  const colors = useColors();
+  const { weather } = useMessages();
   const { failure } = useWeatherRefresh();
   const scene = { coatColor: horse.coatColor, clip: horse.clip };
 
   if (failure === null) {
     return (
       <EmptyState scene={scene} title={weather.loadingTitle} body={weather.loadingBody}>
-        <ActivityIndicator aria-label={common.loading} color={colors.primary} />
+        <Spinner />
         <EnterWeatherButton variant="tonal" />
       </EmptyState>
     );

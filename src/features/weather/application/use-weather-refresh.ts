@@ -52,7 +52,7 @@ export function useAutomaticWeatherRefresh(): void {
   useQuery({
     ...useRefreshQueryOptions({ isUserInitiated: false }),
     enabled: hasCompletedOnboarding,
-    refetchOnReconnect: true,
+    refetchOnReconnect: 'always',
   });
 }
 
