@@ -2,6 +2,7 @@ import type { Horse } from '@/features/horses/domain/horse';
 import type { Rug } from '@/features/wardrobe/domain/rug';
 
 import type { Decision } from './decide-action';
+import { createSharedRugPool } from './shared-rug-pool';
 
 export type Yard = Readonly<{ horses: readonly Horse[]; rugs: readonly Rug[] }>;
 
@@ -19,11 +20,11 @@ export function allocateRugs<Result extends Decision>(
   { getDeficitC, decide }: AllocationRule<Result>,
 ): Map<string, Result> {
   const wearerIdByRugId = new Map(horses.map((horse) => [horse.currentRugId, horse.id]));
-  const sharedRugs = new Set<Rug>();
+  const sharedRugs: Rug[] = [];
   const reservedRugsByHorseId = new Map<string, Rug[]>(horses.map(({ id }) => [id, []]));
   for (const rug of rugs) {
     const horseId = wearerIdByRugId.get(rug.id) ?? rug.horseId;
-    if (horseId === null) sharedRugs.add(rug);
+    if (horseId === null) sharedRugs.push(rug);
     else reservedRugsByHorseId.get(horseId)?.push(rug);
   }
 
@@ -31,11 +32,12 @@ export function allocateRugs<Result extends Decision>(
     .map((horse) => ({ horse, deficitC: getDeficitC(horse) }))
     .sort((first, second) => second.deficitC - first.deficitC);
 
+  const pool = createSharedRugPool(sharedRugs);
   const results = new Map<string, Result>();
   for (const { horse } of coldestFirst) {
     const reservedRugs = reservedRugsByHorseId.get(horse.id) ?? [];
-    const result = decide(horse, [...reservedRugs, ...sharedRugs]);
-    if (result.advised.rug) sharedRugs.delete(result.advised.rug);
+    const result = decide(horse, [...reservedRugs, ...pool.listCandidates()]);
+    if (result.advised.rug) pool.withdrawRug(result.advised.rug);
     results.set(horse.id, result);
   }
   return results;
