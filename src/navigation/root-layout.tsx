@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastProvider } from '@/components/ui/toast';
 import { HorseSelectionProvider } from '@/features/horses/application/horse-selection';
 import { useRegionalPreferences } from '@/features/preferences/application/use-settings';
+import { ClockProvider } from '@/infrastructure/clock';
 import { createQueryClient, subscribeToAppState } from '@/infrastructure/query-client';
 import { createDateFormats } from '@/localization/date-formats';
 import { DateFormatsContext } from '@/localization/date-formats-context';
@@ -27,14 +28,16 @@ export function RootLayout() {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
           <StartupGate>
-            <LocalizationProvider>
-              <HorseSelectionProvider>
-                <ToastProvider>
-                  <RootStack />
-                  <BackgroundTasks />
-                </ToastProvider>
-              </HorseSelectionProvider>
-            </LocalizationProvider>
+            <ClockProvider>
+              <LocalizationProvider>
+                <HorseSelectionProvider>
+                  <ToastProvider>
+                    <RootStack />
+                    <BackgroundTasks />
+                  </ToastProvider>
+                </HorseSelectionProvider>
+              </LocalizationProvider>
+            </ClockProvider>
           </StartupGate>
         </QueryClientProvider>
       </KeyboardProvider>

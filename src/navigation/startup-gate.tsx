@@ -12,6 +12,7 @@ import { rugsStore } from '@/features/wardrobe/data/rugs-store';
 import { forecastStore, readingsStore } from '@/features/weather/data/weather-stores';
 import type { Store } from '@/infrastructure/storage/store';
 import { getStoreQueryOptions } from '@/infrastructure/storage/store-queries';
+import { StoredValuesContext } from '@/infrastructure/storage/use-stored-value';
 import { FONT_SOURCES } from '@/theme/typography';
 
 const RECORD_STORES = [
@@ -27,7 +28,7 @@ const STARTUP_STORES: readonly Store<unknown>[] = [
   forecastStore,
 ];
 
-/** Holds the splash screen until the fonts and every store that screens read directly are loaded. */
+/** Holds the splash screen until the fonts and stores are loaded, then provides the stored values. */
 export function StartupGate({ children }: Readonly<{ children: ReactNode }>) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const queries = useQueries({ queries: STARTUP_STORES.map(getStoreQueryOptions) });
@@ -55,5 +56,8 @@ export function StartupGate({ children }: Readonly<{ children: ReactNode }>) {
       </FullPage>
     );
   }
-  return isSettled && queries.every(({ isSuccess }) => isSuccess) ? children : <FullPage />;
+  if (!isSettled || !queries.every(({ isSuccess }) => isSuccess)) return <FullPage />;
+
+  const values = new Map(STARTUP_STORES.map(({ key }, index) => [key, queries[index]?.data]));
+  return <StoredValuesContext value={values}>{children}</StoredValuesContext>;
 }

@@ -10,6 +10,8 @@ import { useReminderTaps } from '@/features/reminders/application/use-reminder-t
 import { useMessages } from '@/localization/messages-context';
 import { TAB_BAR_HEIGHT } from '@/theme/metrics';
 
+import { PauseWhenUnfocused } from './pause-when-unfocused';
+
 const TABS = [
   { route: 'index', name: 'today', icon: 'sun' },
   { route: 'forecast', name: 'forecast', icon: 'calendar' },
@@ -30,6 +32,7 @@ function TabNavigator() {
 
   return (
     <Tabs
+      screenLayout={({ children }) => <PauseWhenUnfocused>{children}</PauseWhenUnfocused>}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -4,17 +4,33 @@ import type { ColorRole } from '@/theme/colors';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 import { useColors } from '@/theme/use-colors';
 
-type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorRole };
+type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: ColorRole;
+  /** For a number that changes in place. */
+  isTabular?: boolean;
+};
 
 /** Headlines are large already; scaled further, single words would break across lines. */
 const MAX_HEADLINE_SCALE = 1.4;
 
-export function AppText({ variant = 'body', color = 'text', style, ...props }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isTabular,
+  style,
+  ...props
+}: AppTextProps) {
   const colors = useColors();
   return (
     <Text
       maxFontSizeMultiplier={variant === 'headline' ? MAX_HEADLINE_SCALE : 2}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
       {...props}
     />
   );

@@ -20,7 +20,7 @@ type Toast = Readonly<{
 
 const ToastContext = createContext<((toast: Toast) => void) | null>(null);
 
-/** A toast replaces the previous one. It appears above the tab bar, and not over a modal. */
+/** A toast replaces the previous one. It appears above the tab bar, and an iOS modal covers it. */
 export function useShowToast(): (toast: Toast) => void {
   const showToast = use(ToastContext);
   if (!showToast) throw new Error('useShowToast was called outside a ToastProvider.');

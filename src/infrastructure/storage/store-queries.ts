@@ -1,4 +1,4 @@
-import { queryOptions, useSuspenseQuery, type QueryClient } from '@tanstack/react-query';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import { readStore, type Store } from './store';
 
@@ -13,11 +13,6 @@ export function getStoreQueryOptions<T>(store: Store<T>) {
     // A failed read waits for the user's Retry.
     retryOnMount: false,
   });
-}
-
-/** For stores that the root layout has already loaded, so this never suspends. */
-export function useStoredValue<T>(store: Store<T>): T {
-  return useSuspenseQuery(getStoreQueryOptions(store)).data;
 }
 
 export type StorageReader = Readonly<{

@@ -65,7 +65,7 @@ export function ForecastRow({ heading, outlook, horseId }: ForecastRowProps) {
             </View>
           )}
         </Row>
-        <AppText variant="label" color="textSecondary">
+        <AppText variant="label" color="textSecondary" isTabular>
           {range}
         </AppText>
       </Column>

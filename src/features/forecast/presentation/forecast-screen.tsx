@@ -4,13 +4,13 @@ import { Screen } from '@/components/screen/screen';
 import { useIsPro } from '@/features/billing/application/use-entitlement';
 import { UpgradePrompt } from '@/features/billing/presentation/upgrade-prompt';
 import { useSelectedHorse } from '@/features/horses/application/horse-selection';
+import { useActiveHorses } from '@/features/horses/application/use-horses';
 import { NoHorseState } from '@/features/horses/presentation/no-horse-state';
-import { useYard } from '@/features/verdict/application/use-yard';
 import { YardSwitcher } from '@/features/verdict/presentation/yard-switcher';
-import { useForecast, useYardDate } from '@/features/weather/application/use-weather';
+import { useForecast } from '@/features/weather/application/use-weather';
 import { useMessages } from '@/localization/messages-context';
 
-import { computeWeek } from '../domain/compute-week';
+import { useWeek } from '../application/use-week';
 import { NoForecastState } from './no-forecast-state';
 import { WeekList } from './week-list';
 
@@ -27,16 +27,15 @@ export function ForecastScreen() {
 function ForecastContent() {
   const { forecast: text } = useMessages();
   const horse = useSelectedHorse();
-  const yard = useYard();
+  const horses = useActiveHorses();
   const forecast = useForecast();
-  const today = useYardDate();
   const [isAllSelected, setIsAllSelected] = useState(false);
-  const week = forecast ? computeWeek(yard, forecast, today) : [];
+  const week = useWeek();
 
   if (!horse) return <NoHorseState />;
   if (!forecast || week.length === 0) return <NoForecastState />;
 
-  const showsAll = isAllSelected && yard.horses.length > 1;
+  const showsAll = isAllSelected && horses.length > 1;
   return (
     <>
       <YardSwitcher
@@ -45,11 +44,7 @@ function ForecastContent() {
         wildcard={{ label: text.allHorses, onSelect: () => setIsAllSelected(true) }}
         onSelect={() => setIsAllSelected(false)}
       />
-      <WeekList
-        week={week}
-        horses={showsAll ? yard.horses : [horse]}
-        fetchedAt={forecast.fetchedAt}
-      />
+      <WeekList week={week} horses={showsAll ? horses : [horse]} fetchedAt={forecast.fetchedAt} />
     </>
   );
 }

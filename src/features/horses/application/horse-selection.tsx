@@ -3,7 +3,7 @@ import { createContext, use, useState, type ReactNode } from 'react';
 import type { Horse } from '../domain/horse';
 import { useActiveHorses } from './use-horses';
 
-const SelectedIdContext = createContext<string | null>(null);
+export const SelectedHorseIdContext = createContext<string | null>(null);
 const SelectHorseContext = createContext<((horseId: string) => void) | null>(null);
 
 /** Holds the one selection that Today, Forecast and Log share. */
@@ -11,7 +11,7 @@ export function HorseSelectionProvider({ children }: Readonly<{ children: ReactN
   const [selectedId, setSelectedId] = useState<string | null>(null);
   return (
     <SelectHorseContext value={setSelectedId}>
-      <SelectedIdContext value={selectedId}>{children}</SelectedIdContext>
+      <SelectedHorseIdContext value={selectedId}>{children}</SelectedHorseIdContext>
     </SelectHorseContext>
   );
 }
@@ -24,7 +24,7 @@ export function useSelectHorse(): (horseId: string) => void {
 
 /** Falls back to the first active horse when the selected one is deleted or read-only. */
 export function useSelectedHorse(): Horse | undefined {
-  const selectedId = use(SelectedIdContext);
+  const selectedId = use(SelectedHorseIdContext);
   const horses = useActiveHorses();
   return horses.find(({ id }) => id === selectedId) ?? horses[0];
 }

@@ -1,6 +1,7 @@
 import { useSettings } from '@/features/preferences/application/use-settings';
 import { useNowMs } from '@/infrastructure/clock';
-import { useStoredValue, type StorageReader } from '@/infrastructure/storage/store-queries';
+import type { StorageReader } from '@/infrastructure/storage/store-queries';
+import { useStoredValue } from '@/infrastructure/storage/use-stored-value';
 import {
   useStorageMutation,
   type StorageSession,

@@ -1,4 +1,5 @@
-import { useStoredValue, type StorageReader } from '@/infrastructure/storage/store-queries';
+import type { StorageReader } from '@/infrastructure/storage/store-queries';
+import { useStoredValue } from '@/infrastructure/storage/use-stored-value';
 import {
   useStorageMutation,
   type StorageSession,

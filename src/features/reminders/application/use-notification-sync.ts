@@ -4,7 +4,8 @@ import { useEffect } from 'react';
 import { useIsPro } from '@/features/billing/application/use-entitlement';
 import { readHorses, useStoredHorses } from '@/features/horses/application/use-horses';
 import { readSettings } from '@/features/preferences/application/use-settings';
-import { createStorageReader, useStoredValue } from '@/infrastructure/storage/store-queries';
+import { createStorageReader } from '@/infrastructure/storage/store-queries';
+import { useStoredValue } from '@/infrastructure/storage/use-stored-value';
 import { useMessages } from '@/localization/messages-context';
 import { useServices } from '@/services/services-context';
 

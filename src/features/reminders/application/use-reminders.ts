@@ -1,7 +1,7 @@
 import { useStoredHorses } from '@/features/horses/application/use-horses';
 import type { Horse } from '@/features/horses/domain/horse';
 import { removeById, upsertById } from '@/infrastructure/collections';
-import { useStoredValue } from '@/infrastructure/storage/store-queries';
+import { useStoredValue } from '@/infrastructure/storage/use-stored-value';
 import {
   useStorageMutation,
   type StorageSession,

@@ -13,6 +13,7 @@ export function ChartLabel({ label, top = 0, color = 'text' }: ChartLabelProps) 
       variant={color === 'textSecondary' ? 'caption' : 'captionStrong'}
       color={color}
       numberOfLines={1}
+      isTabular
       maxFontSizeMultiplier={MAX_LABEL_SCALE}
       style={[styles.label, { top, left: label.left, width: label.width }]}
     >
@@ -22,5 +23,5 @@ export function ChartLabel({ label, top = 0, color = 'text' }: ChartLabelProps) 
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', textAlign: 'center', fontVariant: ['tabular-nums'] },
+  label: { position: 'absolute', textAlign: 'center' },
 });

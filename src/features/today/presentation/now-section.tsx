@@ -16,7 +16,6 @@ import { VerdictReasoning } from '@/features/verdict/presentation/verdict-reason
 import { getRugAppearance } from '@/features/wardrobe/presentation/rug-appearance';
 import { useWeatherContext } from '@/features/weather/application/use-weather';
 import type { ActiveWeather } from '@/features/weather/domain/active-weather';
-import { listUpcomingHours } from '@/features/weather/domain/upcoming-hours';
 import { isWetWeather, type WeatherConditions } from '@/features/weather/domain/weather-conditions';
 import { EnterWeatherButton } from '@/features/weather/presentation/weather-actions';
 import { WeatherNotice } from '@/features/weather/presentation/weather-notice';
@@ -25,6 +24,7 @@ import type { Sky } from '@/illustrations/sky-band';
 import { clampToRange } from '@/infrastructure/numbers';
 import { useMessages } from '@/localization/messages-context';
 
+import { useUpcomingHours } from '../application/use-outlook';
 import { VerdictHeading } from './verdict-heading';
 
 const HERO_HEIGHT_RANGE = { min: 112, max: 240 };
@@ -44,11 +44,11 @@ export function NowSection({ horse, weather, verdict }: NowSectionProps) {
   const { today } = useMessages();
   const { height, fontScale } = useWindowDimensions();
   const isPro = useIsPro();
-  const context = useWeatherContext();
+  const { clock } = useWeatherContext();
 
-  const upcomingHours = listUpcomingHours(weather, context);
+  const upcomingHours = useUpcomingHours(weather);
   const forecastAlert = findForecastAlert({ horse, weather, upcomingHours });
-  const needsChange = needsChangeNow(horse, verdict, context.clock);
+  const needsChange = needsChangeNow(horse, verdict, clock);
 
   return (
     <>

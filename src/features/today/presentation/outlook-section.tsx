@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 
 import { Icon } from '@/components/ui/icon';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
@@ -7,12 +8,11 @@ import { useIsPro } from '@/features/billing/application/use-entitlement';
 import type { Horse } from '@/features/horses/domain/horse';
 import type { Warning } from '@/features/verdict/domain/warnings';
 import { useRugs } from '@/features/wardrobe/application/use-rugs';
-import { useWeatherContext } from '@/features/weather/application/use-weather';
 import type { ActiveWeather } from '@/features/weather/domain/active-weather';
-import { listUpcomingHours } from '@/features/weather/domain/upcoming-hours';
 import { WeatherStrip } from '@/features/weather/presentation/weather-strip';
 import { useMessages } from '@/localization/messages-context';
 
+import { useUpcomingHours } from '../application/use-outlook';
 import { hasEnoughHours } from '../domain/hourly-series';
 import { HourlyChartCard } from './hourly-chart-card';
 import { PeriodPair } from './period-pair';
@@ -25,8 +25,13 @@ type OutlookSectionProps = Readonly<{
   nowWarnings: readonly Warning[];
 }>;
 
-/** Everything on Today below the main answer. */
+/** Everything on Today below the main answer. It renders after the answer, so never delays it. */
 export function OutlookSection(props: OutlookSectionProps) {
+  const deferredProps = useDeferredValue<OutlookSectionProps | null>(props, null);
+  return deferredProps && <Outlook {...deferredProps} />;
+}
+
+function Outlook(props: OutlookSectionProps) {
   const { comfortGuide, today } = useMessages();
   const isPro = useIsPro();
   const hasRugs = useRugs().length > 0;
@@ -66,7 +71,7 @@ export function OutlookSection(props: OutlookSectionProps) {
 
 function HourlyOutlook({ horse, weather, nowWarnings }: OutlookSectionProps) {
   const { hourlyChart } = useMessages();
-  const upcomingHours = listUpcomingHours(weather, useWeatherContext());
+  const upcomingHours = useUpcomingHours(weather);
 
   if (!hasEnoughHours(upcomingHours)) {
     const body = weather.source === 'manual' ? hourlyChart.manualReading : hourlyChart.noForecast;

@@ -7,18 +7,16 @@ import { IconText } from '@/components/ui/icon-text';
 import { Column, Row, SpreadRow } from '@/components/ui/layout';
 import type { Horse } from '@/features/horses/domain/horse';
 import { useUnits } from '@/features/preferences/application/use-units';
-import { useYard } from '@/features/verdict/application/use-yard';
 import type { Verdict } from '@/features/verdict/domain/compute-verdict';
-import { computeYardVerdicts } from '@/features/verdict/domain/compute-yard-verdicts';
 import { omitRepeatedWarnings, type Warning } from '@/features/verdict/domain/warnings';
 import { ChoiceIcon } from '@/features/wardrobe/presentation/rug-appearance';
 import { formatFill, formatWeightClass } from '@/features/wardrobe/presentation/rug-labels';
-import { useWeatherContext } from '@/features/weather/application/use-weather';
 import type { ActiveWeather } from '@/features/weather/domain/active-weather';
-import { listUpcomingPeriods } from '@/features/weather/domain/upcoming-periods';
 import { useMessages } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 import { useIsNarrow } from '@/theme/use-is-narrow';
+
+import { usePeriodVerdicts } from '../application/use-outlook';
 
 type PeriodPairProps = Readonly<{
   horse: Horse;
@@ -29,14 +27,7 @@ type PeriodPairProps = Readonly<{
 export function PeriodPair({ horse, weather, nowWarnings }: PeriodPairProps) {
   const { today, verdict: verdictText } = useMessages();
   const isNarrow = useIsNarrow();
-  const yard = useYard();
-  const yardPeriods = listUpcomingPeriods(weather, useWeatherContext()).map(
-    ({ name, conditions }) => ({
-      name,
-      verdicts: computeYardVerdicts(yard, conditions),
-    }),
-  );
-  const periods = yardPeriods.flatMap(({ name, verdicts }) => {
+  const periods = usePeriodVerdicts(weather).flatMap(({ name, verdicts }) => {
     const verdict = verdicts.get(horse.id);
     return verdict ? { title: today.periods[name], verdict } : [];
   });

@@ -8,10 +8,7 @@ import { Column, Row, SpreadRow } from '@/components/ui/layout';
 import { TimePicker } from '@/components/ui/time-picker';
 import type { Horse } from '@/features/horses/domain/horse';
 import { getChosenUntilMs } from '@/features/horses/domain/rug-state';
-import { useYard } from '@/features/verdict/application/use-yard';
 import {
-  computeYardTurnoutAdvice,
-  findTurnoutWindow,
   getDefaultReturnTime,
   type MismatchInterval,
   type TurnoutAdvice,
@@ -28,6 +25,8 @@ import { useFormatYardTime } from '@/features/weather/presentation/use-format-ya
 import { getNextOccurrenceMs, type TimeOfDay } from '@/infrastructure/local-time';
 import { useMessages } from '@/localization/messages-context';
 
+import { useTurnoutPlans } from '../application/use-outlook';
+
 type TurnoutPlanCardProps = Readonly<{
   horse: Horse;
   upcomingHours: readonly UpcomingHour[];
@@ -36,14 +35,12 @@ type TurnoutPlanCardProps = Readonly<{
 
 export function TurnoutPlanCard({ horse, upcomingHours, nowWarnings }: TurnoutPlanCardProps) {
   const { turnoutPlan: text } = useMessages();
-  const yard = useYard();
   const { clock } = useWeatherContext();
   const [pick, setPick] = useState<{ time: TimeOfDay; expiryMs: number } | null>(null);
 
   const returnTime = pick && pick.expiryMs > clock.nowMs ? pick.time : getDefaultReturnTime(clock);
-  const window = findTurnoutWindow(upcomingHours, getNextOccurrenceMs(returnTime, clock));
-  const adviceByHorseId = window && computeYardTurnoutAdvice(yard, window);
-  const advice = adviceByHorseId?.get(horse.id);
+  const plans = useTurnoutPlans(upcomingHours, getNextOccurrenceMs(returnTime, clock));
+  const advice = plans?.adviceByHorseId.get(horse.id);
 
   return (
     <Card>
@@ -62,10 +59,10 @@ export function TurnoutPlanCard({ horse, upcomingHours, nowWarnings }: TurnoutPl
           </AppText>
         </Row>
       </SpreadRow>
-      {window && advice ? (
+      {plans && advice ? (
         <PlanDetails
           horse={horse}
-          window={window}
+          window={plans.window}
           advice={{ ...advice, warnings: omitRepeatedWarnings(advice.warnings, nowWarnings) }}
         />
       ) : (

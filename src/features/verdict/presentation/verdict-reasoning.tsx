@@ -28,7 +28,7 @@ export function VerdictReasoning({ horseName, verdict }: VerdictReasoningProps) 
   return (
     <Column gap="sm">
       <SpreadRow>
-        <AppText variant="title">
+        <AppText variant="title" isTabular>
           {messages.verdict.formatFeelsLike(units.formatTemperature(verdict.feelsLikeC))}
         </AppText>
         {terms.length > 0 && (

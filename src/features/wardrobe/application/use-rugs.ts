@@ -2,7 +2,7 @@ import { useIsPro } from '@/features/billing/application/use-entitlement';
 import { updateHorses, useStoredHorses } from '@/features/horses/application/use-horses';
 import type { Horse } from '@/features/horses/domain/horse';
 import { removeById, upsertById } from '@/infrastructure/collections';
-import { useStoredValue } from '@/infrastructure/storage/store-queries';
+import { useStoredValue } from '@/infrastructure/storage/use-stored-value';
 import {
   useStorageMutation,
   type StorageSession,
@@ -15,7 +15,8 @@ import { unassignOrphanedRugs, type Rug } from '../domain/rug';
 export function useRugs(): readonly Rug[] {
   const rugs = useStoredValue(rugsStore);
   const horses = useStoredHorses();
-  return useIsPro() ? unassignOrphanedRugs(rugs, horses) : [];
+  const isPro = useIsPro();
+  return isPro ? unassignOrphanedRugs(rugs, horses) : [];
 }
 
 export function useWearersByRugId(): ReadonlyMap<string | null, Horse> {

@@ -11,10 +11,10 @@ import { useSettings } from '@/features/preferences/application/use-settings';
 import { createStorageReader } from '@/infrastructure/storage/store-queries';
 import { useServices } from '@/services/services-context';
 
-import { getLocationKey } from '../domain/location-setting';
 import type { RefreshFailure } from '../domain/refresh-policy';
 import { runRefresh } from './run-refresh';
 import { useStoreFetchedWeather } from './use-store-fetched-weather';
+import { useLocationKey } from './use-weather';
 
 const REFRESH_QUERY_KEY = ['weather-refresh'] as const;
 
@@ -22,7 +22,7 @@ const REFRESH_QUERY_KEY = ['weather-refresh'] as const;
 function useRefreshQueryOptions({ isUserInitiated }: { isUserInitiated: boolean }) {
   const services = useServices();
   const storage = createStorageReader(useQueryClient());
-  const locationKey = getLocationKey(useSettings());
+  const locationKey = useLocationKey();
   const storeFetchedWeather = useStoreFetchedWeather();
 
   return queryOptions({

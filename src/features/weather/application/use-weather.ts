@@ -5,7 +5,8 @@ import {
   getLocalDate,
   type LocalDate,
 } from '@/infrastructure/local-time';
-import { useStoredValue, type StorageReader } from '@/infrastructure/storage/store-queries';
+import type { StorageReader } from '@/infrastructure/storage/store-queries';
+import { useStoredValue } from '@/infrastructure/storage/use-stored-value';
 
 import { forecastStore, readingsStore } from '../data/weather-stores';
 import {
@@ -31,14 +32,18 @@ export async function readWeatherState(storage: StorageReader) {
   };
 }
 
+export function useLocationKey(): string {
+  return getLocationKey(useSettings());
+}
+
 export function useReadings(): Readings {
   const readings = useStoredValue(readingsStore);
-  const locationKey = getLocationKey(useSettings());
+  const locationKey = useLocationKey();
   return filterReadingsByLocation(readings, locationKey);
 }
 
 export function useForecast(): Forecast | null {
-  return filterByLocation(useStoredValue(forecastStore), getLocationKey(useSettings()));
+  return filterByLocation(useStoredValue(forecastStore), useLocationKey());
 }
 
 export function useWeatherContext(): WeatherContext {

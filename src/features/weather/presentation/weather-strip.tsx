@@ -70,7 +70,7 @@ function Measurement({ icon, label, value }: MeasurementProps) {
   return (
     <View accessible role="img" aria-label={`${label}: ${value}`} style={styles.measurement}>
       <Icon name={icon} color="textSecondary" />
-      <AppText variant="labelStrong" style={styles.value}>
+      <AppText variant="labelStrong" isTabular style={styles.value}>
         {value}
       </AppText>
       <AppText variant="caption" color="textSecondary">
@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   measurement: { alignItems: 'center' },
-  value: { marginTop: SPACING.xs, fontVariant: ['tabular-nums'] },
+  value: { marginTop: SPACING.xs },
 });
