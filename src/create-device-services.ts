@@ -3,7 +3,7 @@ import { createExpoNotificationScheduler } from './features/reminders/data/expo-
 import { createExpoLocationProvider } from './features/weather/data/expo-location-provider';
 import { createNetInfoConnectivity } from './features/weather/data/netinfo-connectivity';
 import { createOpenMeteoWeatherSource } from './features/weather/data/open-meteo-weather-source';
-import { getDeviceLocale } from './infrastructure/device/device-locale';
+import { readSystemLocale } from './infrastructure/device/system-locale';
 import { NativeDateTimePicker } from './infrastructure/device/native-date-time-picker';
 import { shareText } from './infrastructure/device/share-text';
 import { showConfirmation } from './infrastructure/device/show-confirmation';
@@ -21,7 +21,7 @@ export function createDeviceServices(): Services {
     connectivity: createNetInfoConnectivity(),
     showConfirmation,
     shareText,
-    locale: getDeviceLocale(),
+    locale: readSystemLocale(),
     DateTimePicker: NativeDateTimePicker,
   };
 }

@@ -47,6 +47,7 @@ const RUG_ROWS: readonly RugRow[] = [
   ['Rain sheet', 'sky', 0],
   ['Winter stable', 'gold', 220],
   ['Green turnout', 'green', 250],
+  ['Orange turnout', 'orange', 100],
 ];
 
 /** The rug index that a horse wears, by horse index. */

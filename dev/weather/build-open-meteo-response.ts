@@ -83,7 +83,7 @@ export function buildResponse(options: ResponseOptions) {
 }
 
 function aggregateRows(rows: readonly HourlyRow[]): DailyRow {
-  const aggregate = (
+  const aggregateField = (
     field: keyof HourlyRow,
     combine: (first: number, second: number) => number,
   ) => {
@@ -91,12 +91,12 @@ function aggregateRows(rows: readonly HourlyRow[]): DailyRow {
     return values.length > 0 ? values.reduce((result, value) => combine(result, value)) : null;
   };
   const addValues = (first: number, second: number) => first + second;
-  const radiationWhPerM2 = aggregate('shortwave_radiation', addValues);
+  const radiationWhPerM2 = aggregateField('shortwave_radiation', addValues);
   return {
-    temperature_2m_max: aggregate('temperature_2m', Math.max),
-    temperature_2m_min: aggregate('temperature_2m', Math.min),
-    precipitation_sum: aggregate('precipitation', addValues),
-    wind_speed_10m_max: aggregate('wind_speed_10m', Math.max),
+    temperature_2m_max: aggregateField('temperature_2m', Math.max),
+    temperature_2m_min: aggregateField('temperature_2m', Math.min),
+    precipitation_sum: aggregateField('precipitation', addValues),
+    wind_speed_10m_max: aggregateField('wind_speed_10m', Math.max),
     shortwave_radiation_sum:
       radiationWhPerM2 === null ? null : (radiationWhPerM2 * HOUR_SECONDS) / 1e6,
   };

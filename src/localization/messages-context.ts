@@ -10,6 +10,6 @@ export const MESSAGES_BY_WORDING = {
 
 export const MessagesContext = createContext(BRITISH_MESSAGES);
 
-export function useMessages(): Messages {
+export function useCatalog(): Messages {
   return use(MessagesContext);
 }

@@ -5,10 +5,10 @@ import { useEffect } from 'react';
 import { FullPage } from '@/components/screen/full-page';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 export function NotFoundScreen() {
-  const { errors } = useMessages();
+  const { errors } = useCatalog();
   return (
     <FullPage>
       <EmptyState
@@ -23,7 +23,7 @@ export function NotFoundScreen() {
 }
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const { common, errors } = useMessages();
+  const { common, errors } = useCatalog();
   useEffect(() => hideSplashScreen(), []);
   return (
     <FullPage>

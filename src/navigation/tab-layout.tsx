@@ -3,11 +3,11 @@ import { Tabs } from 'expo-router/js-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Icon } from '@/components/ui/icon';
 import { useSettings } from '@/features/preferences/application/use-settings';
 import { useReminderTaps } from '@/features/reminders/application/use-reminder-taps';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { TAB_BAR_HEIGHT } from '@/theme/metrics';
 
 import { PauseWhenUnfocused } from './pause-when-unfocused';
@@ -26,7 +26,7 @@ export function TabLayout() {
 }
 
 function TabNavigator() {
-  const { tabs } = useMessages();
+  const { tabs } = useCatalog();
   const insets = useSafeAreaInsets();
   useReminderTaps();
 
@@ -50,14 +50,14 @@ function TabNavigator() {
               <Icon name={icon} size={24} color={focused ? 'primary' : 'textSecondary'} />
             ),
             tabBarLabel: ({ focused }) => (
-              <AppText
+              <ThemedText
                 variant={focused ? 'captionStrong' : 'caption'}
                 color={focused ? 'primary' : 'textSecondary'}
                 allowFontScaling={false}
                 style={styles.label}
               >
                 {tabs[name]}
-              </AppText>
+              </ThemedText>
             ),
           }}
         />

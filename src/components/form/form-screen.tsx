@@ -7,19 +7,18 @@ import { ModalScreen } from '@/components/screen/modal-screen';
 import { contentStyles } from '@/components/screen/screen';
 import { useCloseScreen } from '@/components/screen/use-close-screen';
 import { Button } from '@/components/ui/button';
-import { useMessages } from '@/localization/messages-context';
-import type { ConfirmationRequest } from '@/services/services';
-import { useServices } from '@/services/services-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useCommit } from './use-commit';
+import { useConfirm, type Confirmation } from './use-confirm';
 import { useDiscardGuard } from './use-discard-guard';
 
-/** Room for a field's error message between the field and the keyboard. */
+/** The space for a field's error message between the field and the keyboard. */
 const KEYBOARD_CLEARANCE = 72;
 
 export type Deletion = Readonly<{
   label: string;
-  confirmation: ConfirmationRequest;
+  confirmation: Confirmation;
   onDelete: () => Promise<unknown>;
 }>;
 
@@ -39,20 +38,20 @@ export function FormScreen<Input extends FieldValues, Output>(
   props: FormScreenProps<Input, Output>,
 ) {
   const { title, form, onSave, submitLabel, deletion, children } = props;
-  const { common, forms } = useMessages();
-  const { showConfirmation } = useServices();
+  const { common, forms } = useCatalog();
+  const askConfirmation = useConfirm();
   const closeScreen = useCloseScreen();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { commit, hasFailed, hasCommitted } = useCommit();
+  const { commitWrite, hasFailed, hasCommitted } = useCommit();
   useDiscardGuard(isDirty, hasCommitted);
 
   function submitForm() {
     Keyboard.dismiss();
-    void form.handleSubmit((values) => commit(() => onSave(values), closeScreen))();
+    void form.handleSubmit((values) => commitWrite(() => onSave(values), closeScreen))();
   }
 
   async function confirmDeletion({ confirmation, onDelete }: Deletion) {
-    if (await showConfirmation(confirmation)) await commit(onDelete, closeScreen);
+    if (await askConfirmation(confirmation)) await commitWrite(onDelete, closeScreen);
   }
 
   const writeError = hasFailed ? common.writeFailed : undefined;

@@ -7,7 +7,7 @@ export function useCommit() {
   const phaseRef = useRef<'idle' | 'writing' | 'committed'>('idle');
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function commit(write: () => Promise<unknown>, onSuccess?: () => void): Promise<void> {
+  async function commitWrite(write: () => Promise<unknown>, onSuccess?: () => void): Promise<void> {
     if (phaseRef.current !== 'idle') return;
     phaseRef.current = 'writing';
     setHasFailed(false);
@@ -23,5 +23,5 @@ export function useCommit() {
     onSuccess?.();
   }
 
-  return { commit, hasFailed, hasCommitted: () => phaseRef.current === 'committed' };
+  return { commitWrite, hasFailed, hasCommitted: () => phaseRef.current === 'committed' };
 }

@@ -2,20 +2,21 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { useMessages } from '@/localization/messages-context';
-import { useServices } from '@/services/services-context';
+import { useCatalog } from '@/localization/messages-context';
+
+import { useConfirm } from './use-confirm';
 
 /** Asks before Cancel, Android back or a sheet swipe closes a form with unsaved input. */
 export function useDiscardGuard(isDirty: boolean, hasCommitted: () => boolean): void {
-  const { forms } = useMessages();
-  const { showConfirmation } = useServices();
+  const { forms } = useCatalog();
+  const askConfirmation = useConfirm();
   const navigation = useNavigation();
   const isAskingRef = useRef(false);
 
   async function confirmDiscard(): Promise<boolean> {
     if (isAskingRef.current) return false;
     isAskingRef.current = true;
-    const isConfirmed = await showConfirmation({
+    const isConfirmed = await askConfirmation({
       title: forms.discardTitle,
       message: forms.discardBody,
       confirmLabel: forms.discard,

@@ -2,17 +2,14 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Row } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Touchable } from '@/components/ui/touchable';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING, TOUCH_SIZE } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
-import { ScrollContent } from './screen';
 import { useCloseScreen } from './use-close-screen';
 
 /** An iOS modal is a sheet that already starts below the status bar. */
@@ -32,7 +29,7 @@ type ModalScreenProps = Readonly<{
 
 /** The frame of a modal screen. Its content supplies its own scrolling. */
 export function ModalScreen({ title, onSave, errorMessage, children }: ModalScreenProps) {
-  const { common } = useMessages();
+  const { common } = useCatalog();
   const colors = useColors();
   const paddingTop = useModalTopInset();
   const paddingBottom = useSafeAreaInsets().bottom;
@@ -44,23 +41,23 @@ export function ModalScreen({ title, onSave, errorMessage, children }: ModalScre
     >
       <Row style={styles.header}>
         <Touchable onPress={closeScreen} style={styles.headerButton}>
-          <AppText color="textSecondary" maxFontSizeMultiplier={1.4}>
+          <ThemedText color="textSecondary" maxFontSizeMultiplier={1.4}>
             {onSave ? common.cancel : common.close}
-          </AppText>
+          </ThemedText>
         </Touchable>
-        <AppText
+        <ThemedText
           role="heading"
           variant="bodyStrong"
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {title}
-        </AppText>
+        </ThemedText>
         {onSave ? (
           <Touchable onPress={() => onSave()} style={[styles.headerButton, styles.saveButton]}>
-            <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.4}>
+            <ThemedText variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.4}>
               {common.save}
-            </AppText>
+            </ThemedText>
           </Touchable>
         ) : (
           <View style={styles.headerButton} />
@@ -73,26 +70,6 @@ export function ModalScreen({ title, onSave, errorMessage, children }: ModalScre
       )}
       {children}
     </View>
-  );
-}
-
-type RefusalScreenProps = Readonly<{ title?: string; body?: string }>;
-
-/** Explains why a modal cannot open. By default, its record no longer exists. */
-export function RefusalScreen({ title, body }: RefusalScreenProps) {
-  const { common } = useMessages();
-  const closeScreen = useCloseScreen();
-  return (
-    <ModalScreen title={common.appName}>
-      <ScrollContent>
-        <EmptyState
-          title={title ?? common.missingRecordTitle}
-          body={body ?? common.missingRecordBody}
-        >
-          <Button variant="tonal" label={common.goBack} onPress={closeScreen} />
-        </EmptyState>
-      </ScrollContent>
-    </ModalScreen>
   );
 }
 

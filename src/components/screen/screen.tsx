@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING, TOUCH_SIZE } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
@@ -30,9 +30,9 @@ export function Screen({ title, backLabel, actions, children }: ScreenProps) {
       {backLabel !== undefined && <BackButton label={backLabel} />}
       {title !== undefined && (
         <Row style={[styles.header, backLabel !== undefined && styles.headerBelowBackButton]}>
-          <AppText role="heading" variant="headline" style={styles.title}>
+          <ThemedText role="heading" variant="headline" style={styles.title}>
             {title}
-          </AppText>
+          </ThemedText>
           {actions}
         </Row>
       )}
@@ -42,12 +42,12 @@ export function Screen({ title, backLabel, actions, children }: ScreenProps) {
 }
 
 function BackButton({ label }: Readonly<{ label: string }>) {
-  const { common } = useMessages();
+  const { common } = useCatalog();
   const closeScreen = useCloseScreen();
   return (
     <Touchable aria-label={common.formatBackTo(label)} onPress={closeScreen} style={styles.back}>
       <Icon name="chevronLeft" size={20} color="textSecondary" />
-      <AppText color="textSecondary">{label}</AppText>
+      <ThemedText color="textSecondary">{label}</ThemedText>
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 
@@ -12,9 +12,9 @@ export function Badge({ icon, label }: Readonly<{ icon: IconName; label: string 
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors.surfaceMuted }]}>
       <Icon name={icon} size={14} />
-      <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
+      <ThemedText variant="captionStrong" maxFontSizeMultiplier={1.4}>
         {label}
-      </AppText>
+      </ThemedText>
     </Row>
   );
 }

@@ -4,7 +4,7 @@ import type { ColorRole } from '@/theme/colors';
 import { RADIUS, SPACING, TOUCH_SIZE } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
@@ -59,13 +59,13 @@ export function Button(props: ButtonProps) {
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!isBusy && icon && <Icon name={icon} size={label ? 20 : 24} color={content} />}
       {label !== undefined && (
-        <AppText
+        <ThemedText
           variant={isCompact ? 'labelStrong' : 'bodyStrong'}
           color={content}
           style={styles.label}
         >
           {label}
-        </AppText>
+        </ThemedText>
       )}
     </Touchable>
   );

@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { RadioOption } from './radio-option';
 
-export type ChoiceOption<Value> = Readonly<{
+type ChoiceOption<Value> = Readonly<{
   value: Value;
   label: string;
   description?: string;
@@ -26,13 +26,16 @@ type ChoiceGridProps<Value> = Readonly<{
 export function ChoiceGrid<Value>(props: ChoiceGridProps<Value>) {
   const { width, fontScale } = useWindowDimensions();
   const contentWidth = width - 2 * SPACING.lg;
-  const columnCount = Math.max(1, Math.floor(contentWidth / (props.minTileWidth * fontScale)));
+  const columnCount = Math.max(
+    1,
+    Math.floor(contentWidth / (props.minTileWidth * Math.max(1, fontScale))),
+  );
 
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.grid}>
       {props.options.map((option) => (
         <View key={option.label} style={[styles.cell, { width: `${99.9 / columnCount}%` }]}>
-          <ChoiceTile
+          <OptionTile
             option={option}
             isSelected={option.value === props.value}
             onSelect={() => props.onChange(option.value)}
@@ -43,13 +46,13 @@ export function ChoiceGrid<Value>(props: ChoiceGridProps<Value>) {
   );
 }
 
-type ChoiceTileProps = Readonly<{
+type OptionTileProps = Readonly<{
   option: ChoiceOption<unknown>;
   isSelected: boolean;
   onSelect: () => void;
 }>;
 
-export function ChoiceTile({ option, isSelected, onSelect }: ChoiceTileProps) {
+export function OptionTile({ option, isSelected, onSelect }: OptionTileProps) {
   const { label, description, picture } = option;
   const textStyle = picture ? styles.centeredText : undefined;
   return (
@@ -60,17 +63,17 @@ export function ChoiceTile({ option, isSelected, onSelect }: ChoiceTileProps) {
       style={[styles.tile, picture ? styles.pictureTile : styles.textTile]}
     >
       {picture}
-      <AppText
+      <ThemedText
         variant={picture ? 'captionStrong' : 'labelStrong'}
         style={textStyle}
         numberOfLines={2}
       >
         {label}
-      </AppText>
+      </ThemedText>
       {description !== undefined && (
-        <AppText variant="caption" color="textSecondary" style={textStyle}>
+        <ThemedText variant="caption" color="textSecondary" style={textStyle}>
           {description}
-        </AppText>
+        </ThemedText>
       )}
     </RadioOption>
   );

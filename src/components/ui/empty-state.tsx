@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HorseScene, type HorseSceneProps } from '@/illustrations/horse-scene';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { Column } from './layout';
 
 type EmptyStateProps = Readonly<{
@@ -23,12 +23,12 @@ export function EmptyState({ scene, title, body, children }: EmptyStateProps) {
         <HorseScene sky="cloud" coatColor="bay" rug={null} {...scene} height={height * 0.24} />
       </View>
       <Column gap="xs">
-        <AppText role="heading" variant="title" style={styles.text}>
+        <ThemedText role="heading" variant="title" style={styles.text}>
           {title}
-        </AppText>
-        <AppText color="textSecondary" style={styles.text}>
+        </ThemedText>
+        <ThemedText color="textSecondary" style={styles.text}>
           {body}
-        </AppText>
+        </ThemedText>
       </Column>
       {children && <Column gap="sm">{children}</Column>}
     </Column>

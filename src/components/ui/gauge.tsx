@@ -5,7 +5,7 @@ import type { ColorRole } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { Column, SpreadRow } from './layout';
 
 const MARKER_SIZE = 20;
@@ -55,12 +55,12 @@ export function Gauge({ range, value, bands, startLabel, endLabel }: GaugeProps)
         />
       </View>
       <SpreadRow>
-        <AppText aria-hidden variant="caption" color="textSecondary">
+        <ThemedText aria-hidden variant="caption" color="textSecondary">
           {startLabel}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
+        </ThemedText>
+        <ThemedText variant="caption" color="textSecondary">
           {endLabel}
-        </AppText>
+        </ThemedText>
       </SpreadRow>
     </Column>
   );

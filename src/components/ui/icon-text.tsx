@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorRole } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 
@@ -14,9 +14,9 @@ export function IconText({ icon, text, color = 'textSecondary' }: IconTextProps)
   return (
     <View style={styles.line}>
       <Icon name={icon} size={18} color={color} />
-      <AppText variant="label" color={color} style={styles.text}>
+      <ThemedText variant="label" color={color} style={styles.text}>
         {text}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }
@@ -28,10 +28,10 @@ export function IconParagraph({ icon, title, body }: IconParagraphProps) {
     <Row gap="md" style={styles.paragraph}>
       <Icon name={icon} size={24} color="primary" />
       <Column isFlexible>
-        {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
-        <AppText variant={title ? 'label' : 'body'} color={title ? 'textSecondary' : 'text'}>
+        {title !== undefined && <ThemedText variant="bodyStrong">{title}</ThemedText>}
+        <ThemedText variant={title ? 'label' : 'body'} color={title ? 'textSecondary' : 'text'}>
           {body}
-        </AppText>
+        </ThemedText>
       </Column>
     </Row>
   );

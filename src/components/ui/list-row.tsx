@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TOUCH_SIZE } from '@/theme/metrics';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { CardSegment } from './card';
 import { Icon } from './icon';
 import { Column } from './layout';
@@ -24,13 +24,13 @@ export function ListRow({ title, subtitle, leading, trailing, isDisabled, onPres
     <>
       {leading}
       <Column isFlexible>
-        <AppText variant="bodyStrong" color={isDisabled ? 'textSecondary' : 'text'}>
+        <ThemedText variant="bodyStrong" color={isDisabled ? 'textSecondary' : 'text'}>
           {title}
-        </AppText>
+        </ThemedText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary">
+          <ThemedText variant="caption" color="textSecondary">
             {subtitle}
-          </AppText>
+          </ThemedText>
         )}
       </Column>
       {trailing === undefined && onPress ? <RowChevron /> : trailing}

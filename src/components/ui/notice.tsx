@@ -5,7 +5,7 @@ import type { ColorRole } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { useAnnouncement } from './use-announcement';
@@ -35,15 +35,15 @@ export function Notice({ tone, icon, title, body, isStacked, children }: NoticeP
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Row gap="md" style={styles.message}>
         <Icon name={icon} size={20} color={content} />
-        <AppText variant="label" color={content} style={styles.text}>
+        <ThemedText variant="label" color={content} style={styles.text}>
           {title !== undefined && (
-            <AppText variant="labelStrong" color={content}>
+            <ThemedText variant="labelStrong" color={content}>
               {title}
-            </AppText>
+            </ThemedText>
           )}
           {title && body && (isStacked ? '\n' : ' ')}
           {body}
-        </AppText>
+        </ThemedText>
       </Row>
       {children}
     </View>

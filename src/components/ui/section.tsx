@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { FieldError } from './field-error';
 import { Column } from './layout';
 
 export function SectionHeading({ title }: Readonly<{ title: string }>) {
   return (
-    <AppText role="heading" variant="labelStrong" color="textSecondary" style={styles.heading}>
+    <ThemedText role="heading" variant="labelStrong" color="textSecondary" style={styles.heading}>
       {title}
-    </AppText>
+    </ThemedText>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { Icon, type IconName } from './icon';
 import { RadioOption } from './radio-option';
 
@@ -38,9 +38,9 @@ export function SegmentedControl<const Value>(props: SegmentedControlProps<Value
             ]}
           >
             {icon && <Icon name={icon} size={16} color={color} />}
-            <AppText variant="labelStrong" color={color}>
+            <ThemedText variant="labelStrong" color={color}>
               {label}
-            </AppText>
+            </ThemedText>
           </RadioOption>
         );
       })}

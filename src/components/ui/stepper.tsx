@@ -3,13 +3,13 @@ import { Platform, StyleSheet, TextInput } from 'react-native';
 import { parseNumberInput, type NumberInputRule } from '@/infrastructure/number-input';
 import { clampToRange } from '@/infrastructure/numbers';
 import { formatNumberInput } from '@/localization/input-schemas';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING, TOUCH_SIZE } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/typography';
 import { useColors } from '@/theme/use-colors';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { Button } from './button';
 import { FieldError } from './field-error';
 import { playSelectionHaptic } from './haptics';
@@ -35,7 +35,7 @@ function getKeyboardType(rule: NumberInputRule) {
 /** A number that can be typed, or changed with the buttons on either side. */
 export function Stepper(props: StepperProps) {
   const { label, hint, rule, step = 1, value, errorMessage, onChange } = props;
-  const { forms } = useMessages();
+  const { forms } = useCatalog();
   const colors = useColors();
   const isNarrow = useIsNarrow();
 
@@ -51,11 +51,11 @@ export function Stepper(props: StepperProps) {
     <Column gap="sm" style={styles.stepper}>
       <Column gap="sm" style={!isNarrow && styles.inline}>
         <Column isFlexible={!isNarrow}>
-          <AppText variant="bodyStrong">{label}</AppText>
+          <ThemedText variant="bodyStrong">{label}</ThemedText>
           {hint !== undefined && (
-            <AppText variant="caption" color="textSecondary">
+            <ThemedText variant="caption" color="textSecondary">
               {hint}
-            </AppText>
+            </ThemedText>
           )}
         </Column>
         <Row gap="xs">

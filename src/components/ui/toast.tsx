@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATION_MS, RADIUS, SPACING, TAB_BAR_HEIGHT, TOUCH_SIZE } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
 
@@ -57,9 +57,9 @@ function ToastBar({ toast, onDismiss }: Readonly<{ toast: Toast; onDismiss: () =
         entering={FadeIn.duration(DURATION_MS.stateChange)}
         style={[styles.bar, { backgroundColor: colors.text }]}
       >
-        <AppText variant="label" color="background" style={styles.message}>
+        <ThemedText variant="label" color="background" style={styles.message}>
           {message}
-        </AppText>
+        </ThemedText>
         {action && (
           <Touchable
             style={styles.action}
@@ -68,9 +68,9 @@ function ToastBar({ toast, onDismiss }: Readonly<{ toast: Toast; onDismiss: () =
               action.onPress();
             }}
           >
-            <AppText variant="bodyStrong" color="background">
+            <ThemedText variant="bodyStrong" color="background">
               {action.label}
-            </AppText>
+            </ThemedText>
           </Touchable>
         )}
       </Animated.View>

@@ -19,7 +19,7 @@ type TouchableProps = Omit<PressableProps, 'style'> & Readonly<{ style?: StylePr
 export function Touchable({ style, ...props }: TouchableProps) {
   const [opacity] = useState(() => new Animated.Value(1));
 
-  function fadeTo(toValue: number) {
+  function animateOpacity(toValue: number) {
     Animated.timing(opacity, {
       toValue,
       duration: DURATION_MS.press,
@@ -30,8 +30,8 @@ export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <AnimatedPressable
       role="button"
-      onPressIn={() => fadeTo(PRESSED_OPACITY)}
-      onPressOut={() => fadeTo(1)}
+      onPressIn={() => animateOpacity(PRESSED_OPACITY)}
+      onPressOut={() => animateOpacity(1)}
       style={[{ opacity }, style]}
       {...props}
     />

@@ -1,13 +1,13 @@
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useIsPro } from '../application/use-entitlement';
 import { useOffer, useStoreRequest } from '../application/use-store-request';
 
 export function PaywallActions({ onUnlocked }: Readonly<{ onUnlocked: () => void }>) {
-  const { billing, common } = useMessages();
+  const { billing, common } = useCatalog();
   const isPro = useIsPro();
   const offer = useOffer();
   const { sendRequest, pendingRequest, outcome } = useStoreRequest((result) => {

@@ -4,14 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IntroScreen } from '@/components/screen/intro-screen';
 import { useModalTopInset } from '@/components/screen/modal-screen';
 import { useCloseScreen } from '@/components/screen/use-close-screen';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Button } from '@/components/ui/button';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import type { IconName } from '@/components/ui/icon';
 import { IconParagraph } from '@/components/ui/icon-text';
 import { useShowToast } from '@/components/ui/toast';
 import { HerdScene } from '@/illustrations/herd-scene';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 
 import { PaywallActions } from './paywall-actions';
@@ -31,7 +31,7 @@ type PaywallScreenProps = Readonly<{
 }>;
 
 export function PaywallScreen({ intent }: PaywallScreenProps) {
-  const { billing, common } = useMessages();
+  const { billing, common } = useCatalog();
   const { height, fontScale } = useWindowDimensions();
   const topInset = useModalTopInset();
   const closeScreen = useCloseScreen();
@@ -61,9 +61,9 @@ export function PaywallScreen({ intent }: PaywallScreenProps) {
       }
       footer={<PaywallActions onUnlocked={continueWithPro} />}
     >
-      <AppText role="heading" variant="headline">
+      <ThemedText role="heading" variant="headline">
         {billing.title}
-      </AppText>
+      </ThemedText>
       {FEATURES.map(({ name, icon }) => (
         <IconParagraph
           key={name}

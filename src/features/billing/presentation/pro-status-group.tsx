@@ -5,13 +5,13 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { useShowToast } from '@/components/ui/toast';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useEntitlementCheck, useIsPro } from '../application/use-entitlement';
 import { useStoreRequest } from '../application/use-store-request';
 
 export function ProStatusGroup() {
-  const { billing: text, common } = useMessages();
+  const { billing: text, common } = useCatalog();
   const isPro = useIsPro();
   const showToast = useShowToast();
   const check = useEntitlementCheck({ refetchOnMount: false });

@@ -6,7 +6,7 @@ import { ScrollContent } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { Messages } from '@/localization/british-messages';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useIsPro } from '../application/use-entitlement';
 
@@ -25,7 +25,7 @@ const SCENES: Record<ProFeature, ComponentProps<typeof EmptyState>['scene']> = {
 };
 
 export function UpgradePrompt({ feature }: Readonly<{ feature: ProFeature }>) {
-  const { billing } = useMessages();
+  const { billing } = useCatalog();
   return (
     <ScrollContent>
       <EmptyState
@@ -43,7 +43,7 @@ type ProModalGateProps = Readonly<{ feature: ProFeature; children: ReactNode }>;
 
 /** Replaces a Pro modal with its upgrade prompt for a free user, who can reach it by a link. */
 export function ProModalGate({ feature, children }: ProModalGateProps) {
-  const { billing } = useMessages();
+  const { billing } = useCatalog();
   if (useIsPro()) return children;
   return (
     <ModalScreen title={billing.title}>

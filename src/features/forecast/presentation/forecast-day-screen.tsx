@@ -1,6 +1,7 @@
-import { ModalScreen, RefusalScreen } from '@/components/screen/modal-screen';
+import { ModalScreen } from '@/components/screen/modal-screen';
+import { RefusalScreen } from '@/components/screen/refusal-screen';
 import { ScrollContent } from '@/components/screen/screen';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Card, Divider } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
@@ -12,9 +13,9 @@ import { VerdictReasoning } from '@/features/verdict/presentation/verdict-reason
 import { ChoiceIcon } from '@/features/wardrobe/presentation/rug-appearance';
 import { formatChoice } from '@/features/wardrobe/presentation/rug-labels';
 import { useForecast } from '@/features/weather/application/use-weather';
-import { WeatherAttribution } from '@/features/weather/presentation/weather-attribution';
+import { ProviderCreditLink } from '@/features/weather/presentation/provider-credit-link';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { computeDayOutlook, type PeriodOutlook } from '../domain/compute-week';
 
@@ -34,14 +35,14 @@ export function ForecastDayScreen({ date, horseId }: ForecastDayScreenProps) {
       <ScrollContent>
         <PeriodReasoning horse={horse} outlook={outlook.day} />
         <PeriodReasoning horse={horse} outlook={outlook.night} />
-        <WeatherAttribution />
+        <ProviderCreditLink />
       </ScrollContent>
     </ModalScreen>
   );
 }
 
 function PeriodReasoning({ horse, outlook }: Readonly<{ horse: Horse; outlook: PeriodOutlook }>) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const text = messages.forecast;
   const { formatDegrees, formatWind } = useUnits();
   const { period, tempC, windKmh } = outlook.conditions;
@@ -55,10 +56,10 @@ function PeriodReasoning({ horse, outlook }: Readonly<{ horse: Horse; outlook: P
         <Row gap="md">
           <ChoiceIcon choice={verdict.advised} height={40} />
           <Column isFlexible>
-            <AppText variant="bodyStrong">{formatChoice(verdict.advised, messages)}</AppText>
-            <AppText variant="caption" color="textSecondary">
+            <ThemedText variant="bodyStrong">{formatChoice(verdict.advised, messages)}</ThemedText>
+            <ThemedText variant="caption" color="textSecondary">
               {formatConditions(formatDegrees(tempC), formatWind(windKmh))}
-            </AppText>
+            </ThemedText>
           </Column>
         </Row>
         <AdviceNotes advice={verdict} />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { listRowStyles } from '@/components/ui/list-row';
@@ -10,7 +10,7 @@ import { useUnits } from '@/features/preferences/application/use-units';
 import type { Verdict } from '@/features/verdict/domain/compute-verdict';
 import { ChoiceIcon } from '@/features/wardrobe/presentation/rug-appearance';
 import { formatChoice, formatShortFill } from '@/features/wardrobe/presentation/rug-labels';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 
@@ -20,14 +20,19 @@ const PERIOD_COLUMN_WIDTH = 96;
 
 /** Narrow rows have no columns; each period then carries its own icon. */
 export function PeriodColumnHeadings() {
-  const { forecast } = useMessages();
+  const { forecast } = useCatalog();
   if (useIsNarrow()) return null;
   return (
     <Row aria-hidden gap="xs" style={styles.headings}>
       {[forecast.day, forecast.night].map((heading) => (
-        <AppText key={heading} variant="caption" color="textSecondary" style={styles.periodColumn}>
+        <ThemedText
+          key={heading}
+          variant="caption"
+          color="textSecondary"
+          style={styles.periodColumn}
+        >
           {heading}
-        </AppText>
+        </ThemedText>
       ))}
     </Row>
   );
@@ -36,7 +41,7 @@ export function PeriodColumnHeadings() {
 type ForecastRowProps = Readonly<{ heading: string; outlook: DayOutlook; horseId: string }>;
 
 export function ForecastRow({ heading, outlook, horseId }: ForecastRowProps) {
-  const { forecast: text } = useMessages();
+  const { forecast: text } = useCatalog();
   const { formatWholeDegrees } = useUnits();
   const isNarrow = useIsNarrow();
   const day = outlook.day.verdicts.get(horseId);
@@ -56,18 +61,18 @@ export function ForecastRow({ heading, outlook, horseId }: ForecastRowProps) {
     >
       <Column isFlexible>
         <Row gap="xs">
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.heading}>
+          <ThemedText variant="bodyStrong" numberOfLines={2} style={styles.heading}>
             {heading}
-          </AppText>
+          </ThemedText>
           {outlook.isWet && (
             <View role="img" aria-label={text.rain}>
               <Icon name="rain" size={18} color="rain" />
             </View>
           )}
         </Row>
-        <AppText variant="label" color="textSecondary" isTabular>
+        <ThemedText variant="label" color="textSecondary" isTabular>
           {range}
-        </AppText>
+        </ThemedText>
       </Column>
       <Column gap="xs" style={!isNarrow && styles.periodColumns}>
         <PeriodCell verdict={day} isNarrow={isNarrow} />
@@ -78,7 +83,7 @@ export function ForecastRow({ heading, outlook, horseId }: ForecastRowProps) {
 }
 
 function PeriodCell({ verdict, isNarrow }: Readonly<{ verdict: Verdict; isNarrow: boolean }>) {
-  const messages = useMessages();
+  const messages = useCatalog();
   return (
     <Row
       role="img"
@@ -90,7 +95,7 @@ function PeriodCell({ verdict, isNarrow }: Readonly<{ verdict: Verdict; isNarrow
         <Icon name={verdict.period === 'day' ? 'sun' : 'moon'} size={16} color="textSecondary" />
       )}
       <ChoiceIcon choice={verdict.advised} height={20} />
-      <AppText variant="labelStrong">{formatShortFill(verdict.advised, messages)}</AppText>
+      <ThemedText variant="labelStrong">{formatShortFill(verdict.advised, messages)}</ThemedText>
     </Row>
   );
 }

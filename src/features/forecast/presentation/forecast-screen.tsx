@@ -8,14 +8,14 @@ import { useActiveHorses } from '@/features/horses/application/use-horses';
 import { NoHorseState } from '@/features/horses/presentation/no-horse-state';
 import { YardSwitcher } from '@/features/verdict/presentation/yard-switcher';
 import { useForecast } from '@/features/weather/application/use-weather';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useWeek } from '../application/use-week';
 import { NoForecastState } from './no-forecast-state';
 import { WeekList } from './week-list';
 
 export function ForecastScreen() {
-  const { forecast } = useMessages();
+  const { forecast } = useCatalog();
   const isPro = useIsPro();
   return (
     <Screen title={forecast.title}>
@@ -25,7 +25,7 @@ export function ForecastScreen() {
 }
 
 function ForecastContent() {
-  const { forecast: text } = useMessages();
+  const { forecast: text } = useCatalog();
   const horse = useSelectedHorse();
   const horses = useActiveHorses();
   const forecast = useForecast();

@@ -4,10 +4,10 @@ import { Spinner } from '@/components/ui/spinner';
 import { useWeatherRefresh } from '@/features/weather/application/use-weather-refresh';
 import { isLocationFailure } from '@/features/weather/domain/refresh-policy';
 import { RefreshRecoveryButtons } from '@/features/weather/presentation/weather-actions';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 export function NoForecastState() {
-  const { forecast: text, weather } = useMessages();
+  const { forecast: text, weather } = useCatalog();
   const { failure, isRefreshing } = useWeatherRefresh();
 
   return (

@@ -1,5 +1,5 @@
 import { CardSectionList } from '@/components/screen/card-section-list';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Column, SpreadRow } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PullToRefresh } from '@/components/ui/refresh-control';
@@ -8,10 +8,10 @@ import { useYardDate } from '@/features/weather/application/use-weather';
 import { useWeatherRefresh } from '@/features/weather/application/use-weather-refresh';
 import { isStale } from '@/features/weather/domain/weather-reading';
 import { RefreshButton } from '@/features/weather/presentation/weather-actions';
-import { WeatherAttribution } from '@/features/weather/presentation/weather-attribution';
+import { ProviderCreditLink } from '@/features/weather/presentation/provider-credit-link';
 import { useNowMs } from '@/infrastructure/clock';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import type { DayOutlook } from '../domain/compute-week';
 import { ForecastRow, PeriodColumnHeadings } from './forecast-row';
@@ -24,7 +24,7 @@ type WeekListProps = Readonly<{
 
 /** One row per day and horse. With several horses, each day is a section. */
 export function WeekList({ week, horses, fetchedAt }: WeekListProps) {
-  const { common, forecast: text, weather } = useMessages();
+  const { common, forecast: text, weather } = useCatalog();
   const { formatDate, formatTimestamp, formatWeekday } = useDateFormats();
   const { failure, refreshWeather } = useWeatherRefresh();
   const nowMs = useNowMs();
@@ -65,10 +65,10 @@ export function WeekList({ week, horses, fetchedAt }: WeekListProps) {
       footer={
         <SpreadRow>
           <Column>
-            <AppText variant="caption" color="textSecondary">
+            <ThemedText variant="caption" color="textSecondary">
               {text.formatUpdated(fetchTime)}
-            </AppText>
-            <WeatherAttribution />
+            </ThemedText>
+            <ProviderCreditLink />
           </Column>
           <RefreshButton />
         </SpreadRow>

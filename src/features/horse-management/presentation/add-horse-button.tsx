@@ -4,10 +4,10 @@ import { Button } from '@/components/ui/button';
 import { useIsPro } from '@/features/billing/application/use-entitlement';
 import { useStoredHorses } from '@/features/horses/application/use-horses';
 import { canAddHorse } from '@/features/horses/domain/active-horses';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 export function AddHorseButton() {
-  const { horses } = useMessages();
+  const { horses } = useCatalog();
   const isAllowed = canAddHorse(useStoredHorses().length, useIsPro());
   return (
     <Button

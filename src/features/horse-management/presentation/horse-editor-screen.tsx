@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { FormScreen } from '@/components/form/form-screen';
 import { useEditedRecord } from '@/components/form/use-edited-record';
-import { ModalScreen, RefusalScreen } from '@/components/screen/modal-screen';
+import { ModalScreen } from '@/components/screen/modal-screen';
+import { RefusalScreen } from '@/components/screen/refusal-screen';
 import { Section } from '@/components/ui/section';
 import { useIsPro } from '@/features/billing/application/use-entitlement';
 import { UpgradePrompt } from '@/features/billing/presentation/upgrade-prompt';
@@ -20,14 +21,14 @@ import { useHorseForm } from '@/features/horses/presentation/use-horse-form';
 import { OffsetCard } from '@/features/log/presentation/offset-card';
 import { useRugs, useWearersByRugId } from '@/features/wardrobe/application/use-rugs';
 import { RugSelectionField } from '@/features/wardrobe/presentation/rug-selection-field';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { ReadOnlyHorseScreen } from './read-only-horse-screen';
 import { useHorseDeletion } from './use-horse-deletion';
 
 /** `horseId` is undefined for a new horse. */
 export function HorseEditorScreen({ horseId }: Readonly<{ horseId?: string }>) {
-  const { horseEditor } = useMessages();
+  const { horseEditor } = useCatalog();
   const isPro = useIsPro();
   const horses = useStoredHorses();
   const { id, record, isMissing, initialRecordCount } = useEditedRecord(horses, horseId);
@@ -49,7 +50,7 @@ export function HorseEditorScreen({ horseId }: Readonly<{ horseId?: string }>) {
 }
 
 function HorseForm({ id, horse }: Readonly<{ id: string; horse: Horse | undefined }>) {
-  const { horseEditor: text, log } = useMessages();
+  const { horseEditor: text, log } = useCatalog();
   const isPro = useIsPro();
   const wearersByRugId = useWearersByRugId();
   const rugs = useRugs().filter((rug) => (wearersByRugId.get(rug.id)?.id ?? id) === id);

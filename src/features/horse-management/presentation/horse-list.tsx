@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { useConfirm } from '@/components/form/use-confirm';
 import { useReportWriteFailure } from '@/components/form/use-report-write-failure';
 import { CardSectionList, type CardSection } from '@/components/screen/card-section-list';
 import type { Horse } from '@/features/horses/domain/horse';
 import { useOneTapRugChange } from '@/features/wardrobe/presentation/use-record-rug-change';
-import { useMessages } from '@/localization/messages-context';
-import { useServices } from '@/services/services-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import type { YardEntry } from '../domain/yard-jobs';
 import { HorseRow } from './horse-row';
@@ -21,15 +21,15 @@ type HorseListProps = Readonly<{
 }>;
 
 export function HorseList({ sections, untilMs, header, footer }: HorseListProps) {
-  const { horses: text } = useMessages();
-  const { showConfirmation } = useServices();
+  const { horses: text } = useCatalog();
+  const askConfirmation = useConfirm();
   const recordRugChange = useOneTapRugChange();
   const getDeletion = useHorseDeletion();
   const reportWriteFailure = useReportWriteFailure();
 
   async function confirmDeletion(horse: Horse) {
     const { confirmation, onDelete } = getDeletion(horse);
-    if (await showConfirmation(confirmation)) await onDelete().catch(reportWriteFailure);
+    if (await askConfirmation(confirmation)) await onDelete().catch(reportWriteFailure);
   }
 
   return (

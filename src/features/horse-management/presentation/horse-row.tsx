@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
 import { listRowStyles, RowChevron } from '@/components/ui/list-row';
@@ -19,7 +19,7 @@ import { HorseAvatar } from '@/illustrations/horse';
 import { useNowMs } from '@/infrastructure/clock';
 import type { Messages } from '@/localization/british-messages';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 import { useIsNarrow } from '@/theme/use-is-narrow';
@@ -38,7 +38,7 @@ type HorseRowProps = Readonly<{ entry: YardEntry; onDone: (change: RugChange) =>
 
 export function HorseRow({ entry, onDone }: HorseRowProps) {
   const { horse, current, change } = entry;
-  const messages = useMessages();
+  const messages = useCatalog();
   const colors = useColors();
   const isNarrow = useIsNarrow();
   const detail = useDetailText(entry);
@@ -55,20 +55,20 @@ export function HorseRow({ entry, onDone }: HorseRowProps) {
       >
         <HorseAvatar coatColor={horse.coatColor} size={48} />
         <Column isFlexible>
-          <AppText variant="bodyStrong">{horse.name}</AppText>
+          <ThemedText variant="bodyStrong">{horse.name}</ThemedText>
           <Row gap="xs">
             <ChoiceIcon choice={change?.advised ?? current} height={15} />
-            <AppText variant="label" style={styles.summary}>
+            <ThemedText variant="label" style={styles.summary}>
               {formatSummary(entry, messages)}
-            </AppText>
+            </ThemedText>
           </Row>
-          <AppText variant="caption" color="textSecondary">
+          <ThemedText variant="caption" color="textSecondary">
             {detail}
-          </AppText>
+          </ThemedText>
           {change?.requiresWaterproof && (
-            <AppText variant="caption" color="textSecondary">
+            <ThemedText variant="caption" color="textSecondary">
               {messages.verdict.requiresWaterproof}
-            </AppText>
+            </ThemedText>
           )}
           {change && <WarningLines warnings={change.warnings} />}
         </Column>
@@ -90,7 +90,7 @@ export function HorseRow({ entry, onDone }: HorseRowProps) {
 }
 
 function useDetailText({ horse, current, change }: YardEntry): string {
-  const messages = useMessages();
+  const messages = useCatalog();
   const { formatTimestamp } = useDateFormats();
   const nowMs = useNowMs();
   const chosenUntil = useChosenUntilText(horse);

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { useStoredHorses } from '@/features/horses/application/use-horses';
 import { NoHorseState } from '@/features/horses/presentation/no-horse-state';
 import { useYard } from '@/features/verdict/application/use-yard';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { listEntries } from '../domain/yard-jobs';
 import { AddHorseButton } from './add-horse-button';
@@ -14,7 +14,7 @@ import { HorseList } from './horse-list';
 import { YardListScreen } from './yard-list-screen';
 
 export function HorsesScreen() {
-  const { billing, tabs, yardList: text } = useMessages();
+  const { billing, tabs, yardList: text } = useCatalog();
   const storedHorses = useStoredHorses();
   const yard = useYard();
   const [activeHorse] = yard.horses;

@@ -1,4 +1,5 @@
 import { useCommit } from '@/components/form/use-commit';
+import { useConfirm } from '@/components/form/use-confirm';
 import { ModalScreen } from '@/components/screen/modal-screen';
 import { ScrollContent } from '@/components/screen/screen';
 import { useCloseScreen } from '@/components/screen/use-close-screen';
@@ -11,21 +12,20 @@ import { useUpdateSettings } from '@/features/preferences/application/use-settin
 import { chooseWeight } from '@/features/wardrobe/domain/rug-choice';
 import { getRugAppearance } from '@/features/wardrobe/presentation/rug-appearance';
 import { useNowMs } from '@/infrastructure/clock';
-import { useMessages } from '@/localization/messages-context';
-import { useServices } from '@/services/services-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useHorseDeletion } from './use-horse-deletion';
 
 /** A horse beyond the free tier's one, after Pro has lapsed. */
 export function ReadOnlyHorseScreen({ horse }: Readonly<{ horse: Horse }>) {
-  const { common, horseEditor: text } = useMessages();
-  const { showConfirmation } = useServices();
+  const { common, horseEditor: text } = useCatalog();
+  const askConfirmation = useConfirm();
   const nowMs = useNowMs();
   const updateSettings = useUpdateSettings();
   const deletion = useHorseDeletion()(horse);
   const closeScreen = useCloseScreen();
   const showToast = useShowToast();
-  const { commit, hasFailed } = useCommit();
+  const { commitWrite, hasFailed } = useCommit();
 
   async function activateHorse() {
     await updateSettings.mutateAsync({ freeTierHorseId: horse.id });
@@ -33,7 +33,8 @@ export function ReadOnlyHorseScreen({ horse }: Readonly<{ horse: Horse }>) {
   }
 
   async function confirmDeletion() {
-    if (await showConfirmation(deletion.confirmation)) await commit(deletion.onDelete, closeScreen);
+    if (await askConfirmation(deletion.confirmation))
+      await commitWrite(deletion.onDelete, closeScreen);
   }
 
   const { coatColor, clip } = horse;
@@ -45,7 +46,7 @@ export function ReadOnlyHorseScreen({ horse }: Readonly<{ horse: Horse }>) {
           title={text.readOnlyTitle}
           body={text.formatReadOnlyBody(horse.name)}
         >
-          <Button label={text.makeActive} onPress={() => commit(activateHorse, closeScreen)} />
+          <Button label={text.makeActive} onPress={() => commitWrite(activateHorse, closeScreen)} />
         </EmptyState>
         <RowGroup>
           <ListRow title={text.clip} subtitle={text.clips[clip]} />

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
@@ -16,7 +16,7 @@ type SwipeToDeleteProps = Readonly<{
 }>;
 
 export function SwipeToDelete({ accessibilityLabel, onDelete, children }: SwipeToDeleteProps) {
-  const { common } = useMessages();
+  const { common } = useCatalog();
   const colors = useColors();
   return (
     <ReanimatedSwipeable
@@ -31,9 +31,9 @@ export function SwipeToDelete({ accessibilityLabel, onDelete, children }: SwipeT
           style={[styles.action, { backgroundColor: colors.dangerFill }]}
         >
           <Icon name="delete" color="dangerText" />
-          <AppText variant="labelStrong" color="dangerText">
+          <ThemedText variant="labelStrong" color="dangerText">
             {common.delete}
-          </AppText>
+          </ThemedText>
         </Touchable>
       )}
     >

@@ -1,24 +1,19 @@
 import type { Deletion } from '@/components/form/form-screen';
 import { useShowToast } from '@/components/ui/toast';
 import type { Horse } from '@/features/horses/domain/horse';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useDeleteHorse } from '../application/use-delete-horse';
 
 /** Returns a function that describes the deletion of a horse: its confirmation and its write. */
 export function useHorseDeletion(): (horse: Horse) => Deletion {
-  const { common, horses: text } = useMessages();
+  const { horses: text } = useCatalog();
   const { mutateAsync: deleteHorse } = useDeleteHorse();
   const showToast = useShowToast();
 
   return ({ id, name }) => ({
     label: text.deleteHorse,
-    confirmation: {
-      title: text.formatDeleteTitle(name),
-      message: text.deleteBody,
-      confirmLabel: common.delete,
-      cancelLabel: common.cancel,
-    },
+    confirmation: { title: text.formatDeleteTitle(name), message: text.deleteBody },
     onDelete: async () => {
       await deleteHorse(id);
       showToast({ message: text.formatDeleted(name) });

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
-import { ChoiceField } from '@/components/form/choice-field';
-import { getFieldProps } from '@/components/form/field-props';
+import {
+  ChoiceField,
+  NumberField,
+  SwatchField,
+  SwitchField,
+  TextField,
+} from '@/components/form/fields';
 import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Stepper } from '@/components/ui/stepper';
-import { SwatchPicker } from '@/components/ui/swatch-picker';
-import { SwitchRow } from '@/components/ui/switch-row';
-import { TextField } from '@/components/ui/text-field';
 import { HorseAvatar, HorseIllustration } from '@/illustrations/horse';
 import { COAT_PALETTES } from '@/illustrations/palettes';
 import { Stage } from '@/illustrations/stage';
 import { parseNumberInput } from '@/infrastructure/number-input';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { BREEDS, CLIPS, COAT_COLORS, SHELTERS } from '../domain/horse';
 import type { HorseProfile } from '../domain/horse-profile';
@@ -30,24 +31,19 @@ type HorseFieldsProps = Readonly<{
 }>;
 
 export function HorseFields({ control, renderRugField }: HorseFieldsProps) {
-  const { forms, horseEditor: text } = useMessages();
+  const { forms, horseEditor: text } = useCatalog();
   const [coatColor, bcsText] = useWatch({ control, name: ['coatColor', 'bcs'] });
   const conditionDescription = text.conditionDescriptions[(parseNumberInput(bcsText) ?? 0) - 1];
 
   return (
     <>
-      <Controller
+      <TextField
         control={control}
         name="name"
-        render={(state) => (
-          <TextField
-            {...getFieldProps(state)}
-            label={forms.name}
-            placeholder={text.namePlaceholder}
-            autoCapitalize="words"
-            leading={<HorseAvatar coatColor={coatColor} size={52} />}
-          />
-        )}
+        label={forms.name}
+        placeholder={text.namePlaceholder}
+        autoCapitalize="words"
+        leading={<HorseAvatar coatColor={coatColor} size={52} />}
       />
       <ChoiceField
         control={control}
@@ -76,29 +72,19 @@ export function HorseFields({ control, renderRugField }: HorseFieldsProps) {
         }))}
       />
       <RowGroup>
-        <Controller
+        <NumberField
           control={control}
           name="ageYears"
-          render={(state) => (
-            <Stepper
-              {...getFieldProps(state)}
-              label={text.age}
-              hint={text.ageUnit}
-              rule={AGE_RULE}
-            />
-          )}
+          label={text.age}
+          hint={text.ageUnit}
+          rule={AGE_RULE}
         />
-        <Controller
+        <NumberField
           control={control}
           name="bcs"
-          render={(state) => (
-            <Stepper
-              {...getFieldProps(state)}
-              label={text.condition}
-              hint={conditionDescription ?? text.conditionScale}
-              rule={BCS_RULE}
-            />
-          )}
+          label={text.condition}
+          hint={conditionDescription ?? text.conditionScale}
+          rule={BCS_RULE}
         />
       </RowGroup>
       <ChoiceField
@@ -113,39 +99,28 @@ export function HorseFields({ control, renderRugField }: HorseFieldsProps) {
         }))}
       />
       <RowGroup>
-        <Controller
+        <SwitchField
           control={control}
           name="isStabledAtNight"
-          render={({ field: { value, onChange } }) => (
-            <SwitchRow
-              label={text.stabledAtNight}
-              hint={text.stabledAtNightHint}
-              value={value}
-              onChange={onChange}
-            />
-          )}
+          label={text.stabledAtNight}
+          hint={text.stabledAtNightHint}
         />
       </RowGroup>
-      <Controller
+      <SwatchField
         control={control}
         name="coatColor"
-        render={(state) => (
-          <SwatchPicker
-            {...getFieldProps(state)}
-            label={text.coatColor}
-            options={COAT_COLORS.map((color) => ({
-              value: color,
-              label: text.coatColors[color],
-              color: COAT_PALETTES[color].body,
-            }))}
-          />
-        )}
+        label={text.coatColor}
+        options={COAT_COLORS.map((color) => ({
+          value: color,
+          label: text.coatColors[color],
+          color: COAT_PALETTES[color].body,
+        }))}
       />
       <Section title={text.currentRug}>
         <Controller
           control={control}
           name="currentRug"
-          render={(state) => renderRugField(getFieldProps(state))}
+          render={({ field: { value, onChange } }) => renderRugField({ value, onChange })}
         />
       </Section>
     </>

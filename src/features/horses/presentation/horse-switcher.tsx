@@ -2,11 +2,11 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { contentStyles } from '@/components/screen/screen';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Icon } from '@/components/ui/icon';
 import { RadioOption } from '@/components/ui/radio-option';
 import { HorseAvatar } from '@/illustrations/horse';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import type { Horse } from '../domain/horse';
@@ -25,7 +25,7 @@ type HorseSwitcherProps = Readonly<{
 /** A row of chips that extends to the screen edges from padded content. */
 export function HorseSwitcher(props: HorseSwitcherProps) {
   const { horses, selectedId, idsNeedingChange, wildcard, onSelect } = props;
-  const { horses: text } = useMessages();
+  const { horses: text } = useCatalog();
   const listRef = useRef<FlatList<Horse>>(null);
   const selectedIndex = horses.findIndex(({ id }) => id === selectedId);
 
@@ -61,7 +61,7 @@ export function HorseSwitcher(props: HorseSwitcherProps) {
             onSelect={wildcard.onSelect}
             style={[styles.chip, styles.wildcardChip]}
           >
-            <AppText variant="labelStrong">{wildcard.label}</AppText>
+            <ThemedText variant="labelStrong">{wildcard.label}</ThemedText>
           </RadioOption>
         )
       }
@@ -87,7 +87,7 @@ type HorseChipProps = Readonly<{
 }>;
 
 function HorseChip({ horse, isSelected, needsChange, onSelect }: HorseChipProps) {
-  const { horses: text } = useMessages();
+  const { horses: text } = useCatalog();
   return (
     <RadioOption
       label={needsChange ? `${horse.name}, ${text.needsChange}` : horse.name}
@@ -96,9 +96,9 @@ function HorseChip({ horse, isSelected, needsChange, onSelect }: HorseChipProps)
       style={styles.chip}
     >
       <HorseAvatar coatColor={horse.coatColor} size={34} />
-      <AppText variant="labelStrong" numberOfLines={1} style={styles.name}>
+      <ThemedText variant="labelStrong" numberOfLines={1} style={styles.name}>
         {horse.name}
-      </AppText>
+      </ThemedText>
       {needsChange && <Icon name="swap" size={16} color="warningText" />}
     </RadioOption>
   );

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { ScrollContent } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 export function NoHorseState() {
-  const { horses } = useMessages();
+  const { horses } = useCatalog();
   return (
     <ScrollContent>
       <EmptyState scene={{ sky: 'sun' }} title={horses.emptyTitle} body={horses.emptyBody}>

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { useNowMs } from '@/infrastructure/clock';
 import { createNameField, createNumberField } from '@/localization/input-schemas';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import {
   advanceAge,
@@ -28,7 +28,7 @@ export type HorseForm = ReturnType<typeof useHorseForm>;
 
 /** `horse` is undefined for a new horse, whose clip, breed and shelter have no default. */
 export function useHorseForm(horse: Horse | undefined) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const { horseEditor } = messages;
   const nowMs = useNowMs();
 

@@ -34,7 +34,7 @@ export function useLog(horseId: string) {
     if (entries) repairOffset(horseId);
   }, [entries, horseId, repairOffset]);
 
-  return { entries, error, storageKey: store.key, reload: refetch };
+  return { entries, error, storageKey: store.key, reloadLog: refetch };
 }
 
 /** Resolves to the horse's new offset. */

@@ -8,7 +8,7 @@ import { chooseWeight } from '@/features/wardrobe/domain/rug-choice';
 import { ChoiceIcon } from '@/features/wardrobe/presentation/rug-appearance';
 import { formatWeight } from '@/features/wardrobe/presentation/rug-labels';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 
 import type { LogEntry } from '../domain/log-entry';
@@ -20,7 +20,7 @@ export const FEEDBACK_ICONS: Record<LogEntry['feedback'], IconName> = {
 };
 
 export function LogEntryRow({ entry }: Readonly<{ entry: LogEntry }>) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const { formatWeekdayAndDay } = useDateFormats();
   const { formatWholeDegrees } = useUnits();
   const isNarrow = useIsNarrow();

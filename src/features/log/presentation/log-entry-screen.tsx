@@ -2,24 +2,23 @@ import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { ChoiceField } from '@/components/form/choice-field';
-import { getFieldProps } from '@/components/form/field-props';
+import { ChoiceField, NumberField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/form-screen';
 import { useEditedRecord } from '@/components/form/use-edited-record';
-import { ModalScreen, RefusalScreen } from '@/components/screen/modal-screen';
-import { AppText } from '@/components/ui/app-text';
+import { ModalScreen } from '@/components/screen/modal-screen';
+import { RefusalScreen } from '@/components/screen/refusal-screen';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Icon } from '@/components/ui/icon';
 import { PastDatePicker } from '@/components/ui/past-date-picker';
 import { SpreadRow } from '@/components/ui/layout';
 import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Stepper } from '@/components/ui/stepper';
 import { useShowToast } from '@/components/ui/toast';
 import { useSelectedHorse } from '@/features/horses/application/horse-selection';
 import type { Horse } from '@/features/horses/domain/horse';
 import { useRugs } from '@/features/wardrobe/application/use-rugs';
 import { RugSelectionField } from '@/features/wardrobe/presentation/rug-selection-field';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 
 import { useDeleteLogEntry, useLog, useSaveLogEntry } from '../application/use-log';
@@ -40,7 +39,7 @@ export function LogEntryScreen({ entryId }: LogEntryScreenProps) {
 }
 
 function LogEntryLoader({ horse, entryId }: LogEntryScreenProps & Readonly<{ horse: Horse }>) {
-  const { log: text } = useMessages();
+  const { log: text } = useCatalog();
   const log = useLog(horse.id);
   if (log.entries) return <LogEntryForm horse={horse} entries={log.entries} entryId={entryId} />;
   return (
@@ -54,7 +53,7 @@ type LogEntryFormProps = LogEntryScreenProps &
   Readonly<{ horse: Horse; entries: readonly LogEntry[] }>;
 
 function LogEntryForm({ horse, entries, entryId }: LogEntryFormProps) {
-  const { common, log: text } = useMessages();
+  const { log: text } = useCatalog();
   const rugs = useRugs();
   const saveEntry = useSaveLogEntry();
   const deleteEntry = useDeleteLogEntry();
@@ -87,12 +86,7 @@ function LogEntryForm({ horse, entries, entryId }: LogEntryFormProps) {
       deletion={
         entry && {
           label: text.deleteEntry,
-          confirmation: {
-            title: text.deleteTitle,
-            message: text.deleteBody,
-            confirmLabel: common.delete,
-            cancelLabel: common.cancel,
-          },
+          confirmation: { title: text.deleteTitle, message: text.deleteBody },
           onDelete: async () => confirmChange(text.deleted, await deleteEntry.mutateAsync(entry)),
         }
       }
@@ -110,31 +104,30 @@ function LogEntryForm({ horse, entries, entryId }: LogEntryFormProps) {
       />
       <RowGroup>
         <SpreadRow style={styles.dateRow}>
-          <AppText variant="bodyStrong">{text.date}</AppText>
+          <ThemedText variant="bodyStrong">{text.date}</ThemedText>
           <Controller
             control={control}
             name="date"
-            render={(state) => <PastDatePicker {...getFieldProps(state)} label={text.date} />}
+            render={({ field: { value, onChange } }) => (
+              <PastDatePicker value={value} onChange={onChange} label={text.date} />
+            )}
           />
         </SpreadRow>
-        <Controller
+        <NumberField
           control={control}
           name="feelsLikeC"
-          render={(state) => (
-            <Stepper
-              {...getFieldProps(state)}
-              label={text.feelsLike}
-              hint={text.feelsLikeHint}
-              rule={feelsLikeRule}
-            />
-          )}
+          label={text.feelsLike}
+          hint={text.feelsLikeHint}
+          rule={feelsLikeRule}
         />
       </RowGroup>
       <Section title={text.rug}>
         <Controller
           control={control}
           name="rug"
-          render={(state) => <RugSelectionField {...getFieldProps(state)} rugs={rugs} />}
+          render={({ field: { value, onChange } }) => (
+            <RugSelectionField value={value} onChange={onChange} rugs={rugs} />
+          )}
         />
       </Section>
     </FormScreen>

@@ -12,7 +12,7 @@ import { NoHorseState } from '@/features/horses/presentation/no-horse-state';
 import { YardSwitcher } from '@/features/verdict/presentation/yard-switcher';
 import { groupIntoRuns } from '@/infrastructure/collections';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useLog } from '../application/use-log';
 import { sortNewestFirst } from '../domain/log-entry';
@@ -27,7 +27,7 @@ function openNewEntry() {
 }
 
 export function LogScreen() {
-  const { log: text } = useMessages();
+  const { log: text } = useCatalog();
   const isPro = useIsPro();
   const horse = useSelectedHorse();
 
@@ -50,7 +50,7 @@ export function LogScreen() {
 }
 
 function HorseLog({ horse }: Readonly<{ horse: Horse }>) {
-  const { log: text } = useMessages();
+  const { log: text } = useCatalog();
   const { formatMonth } = useDateFormats();
   const log = useLog(horse.id);
   const { entries } = log;

@@ -1,4 +1,5 @@
-import { AppText } from '@/components/ui/app-text';
+import { useConfirm } from '@/components/form/use-confirm';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Gauge } from '@/components/ui/gauge';
@@ -6,8 +7,7 @@ import { Column } from '@/components/ui/layout';
 import { ErrorNotice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { COMFORT_OFFSET_RANGE_C, type Horse } from '@/features/horses/domain/horse';
-import { useMessages } from '@/localization/messages-context';
-import { useServices } from '@/services/services-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useResetComfortOffset } from '../application/use-log';
 import { useDescribeOffset } from './use-describe-offset';
@@ -15,16 +15,16 @@ import { useDescribeOffset } from './use-describe-offset';
 type OffsetCardProps = Readonly<{ horse: Horse; hasResetButton?: boolean }>;
 
 export function OffsetCard({ horse, hasResetButton }: OffsetCardProps) {
-  const { log: text } = useMessages();
+  const { log: text } = useCatalog();
   const offsetC = horse.comfortOffsetC;
   const { summary, effect } = useDescribeOffset()(horse.name, offsetC);
   return (
     <Card>
       <Column>
-        <AppText variant="title">{summary}</AppText>
-        <AppText variant="label" color="textSecondary">
+        <ThemedText variant="title">{summary}</ThemedText>
+        <ThemedText variant="label" color="textSecondary">
           {effect}
-        </AppText>
+        </ThemedText>
       </Column>
       <Gauge
         range={COMFORT_OFFSET_RANGE_C}
@@ -42,17 +42,16 @@ export function OffsetCard({ horse, hasResetButton }: OffsetCardProps) {
 }
 
 function ResetOffsetButton({ horse }: Readonly<{ horse: Horse }>) {
-  const { common, log: text } = useMessages();
-  const { showConfirmation } = useServices();
+  const { common, log: text } = useCatalog();
+  const askConfirmation = useConfirm();
   const resetOffset = useResetComfortOffset();
   useAnnouncement(resetOffset.isSuccess ? text.noAdjustment : null);
 
   async function confirmReset() {
-    const isConfirmed = await showConfirmation({
+    const isConfirmed = await askConfirmation({
       title: text.resetTitle,
       message: text.resetBody,
       confirmLabel: text.resetConfirm,
-      cancelLabel: common.cancel,
     });
     if (isConfirmed) resetOffset.mutate(horse.id);
   }

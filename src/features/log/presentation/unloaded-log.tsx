@@ -15,7 +15,7 @@ export function UnloadedLog({ log }: Readonly<{ log: ReturnType<typeof useLog> }
         subject="log"
         storageKey={log.storageKey}
         error={log.error}
-        onRetry={log.reload}
+        onRetry={log.reloadLog}
       />
     </ScrollContent>
   );

@@ -1,9 +1,9 @@
 import { useUnits } from '@/features/preferences/application/use-units';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 /** Returns a formatter for a learned offset and its effect on verdicts. */
 export function useDescribeOffset() {
-  const { log: text } = useMessages();
+  const { log: text } = useCatalog();
   const { formatDifference } = useUnits();
   return (horseName: string, offsetC: number) => {
     if (offsetC === 0) return { summary: text.noAdjustment, effect: text.noAdjustmentEffect };

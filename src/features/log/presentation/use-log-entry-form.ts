@@ -9,14 +9,14 @@ import { computeFeelsLike } from '@/features/verdict/domain/feels-like';
 import { useActiveWeather } from '@/features/weather/application/use-weather';
 import { useNowMs } from '@/infrastructure/clock';
 import { getDeviceDate } from '@/infrastructure/local-time';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import type { LogEntryValues } from '../domain/create-log-entry';
 import { FEEDBACK_VALUES, FEELS_LIKE_RANGE_C, type LogEntry } from '../domain/log-entry';
 
 /** A new entry is prefilled with today, the rug that is on, and the current feels-like. */
 export function useLogEntryForm(horse: Horse, entry: LogEntry | undefined) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const { tempUnit } = useUnits();
   const weather = useActiveWeather();
   const nowMs = useNowMs();

@@ -1,21 +1,21 @@
 import { useCommit } from '@/components/form/use-commit';
 import { IntroScreen } from '@/components/screen/intro-screen';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Button } from '@/components/ui/button';
 import { IconParagraph } from '@/components/ui/icon-text';
 import { ErrorNotice } from '@/components/ui/notice';
 import type { Horse } from '@/features/horses/domain/horse';
 import { useUpdateSettings } from '@/features/preferences/application/use-settings';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { useServices } from '@/services/services-context';
 
 import { OnboardingHero } from './onboarding-hero';
 
 export function LocationPromptScreen({ horse }: Readonly<{ horse: Horse }>) {
-  const { common, onboarding: text } = useMessages();
+  const { common, onboarding: text } = useCatalog();
   const { locationProvider } = useServices();
   const updateSettings = useUpdateSettings();
-  const { commit, hasFailed } = useCommit();
+  const { commitWrite, hasFailed } = useCommit();
 
   function completeOnboarding() {
     return updateSettings.mutateAsync({ hasCompletedOnboarding: true });
@@ -36,20 +36,20 @@ export function LocationPromptScreen({ horse }: Readonly<{ horse: Horse }>) {
           <Button
             icon="locate"
             label={text.allowLocation}
-            onPress={() => commit(requestLocation)}
+            onPress={() => commitWrite(requestLocation)}
           />
           <Button
             variant="plain"
             isCompact
             label={text.skipLocation}
-            onPress={() => commit(completeOnboarding)}
+            onPress={() => commitWrite(completeOnboarding)}
           />
         </>
       }
     >
-      <AppText role="heading" variant="headline">
+      <ThemedText role="heading" variant="headline">
         {text.locationHeadline}
-      </AppText>
+      </ThemedText>
       <IconParagraph icon="pin" body={text.locationPurpose} />
       <IconParagraph icon="lock" body={text.locationPrecision} />
       <IconParagraph icon="edit" body={text.locationAlternative} />

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 
 import { IntroScreen } from '@/components/screen/intro-screen';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Button } from '@/components/ui/button';
 import { IconParagraph } from '@/components/ui/icon-text';
 import { Column } from '@/components/ui/layout';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { OnboardingHero } from './onboarding-hero';
 
 export function WelcomeScreen() {
-  const { common, onboarding: text } = useMessages();
+  const { common, onboarding: text } = useCatalog();
   return (
     <IntroScreen
       hero={
@@ -22,20 +22,20 @@ export function WelcomeScreen() {
       }
       footer={
         <>
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          <ThemedText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {common.disclaimer}
-          </AppText>
+          </ThemedText>
           <Button label={text.addHorse} onPress={() => router.navigate('/horse/new')} />
         </>
       }
     >
       <Column>
-        <AppText variant="labelStrong" color="primary">
+        <ThemedText variant="labelStrong" color="primary">
           {common.appName}
-        </AppText>
-        <AppText role="heading" variant="headline">
+        </ThemedText>
+        <ThemedText role="heading" variant="headline">
           {text.headline}
-        </AppText>
+        </ThemedText>
       </Column>
       <IconParagraph icon="partlyCloudy" body={text.answerBenefit} />
       <IconParagraph icon="offline" body={text.offlineBenefit} />

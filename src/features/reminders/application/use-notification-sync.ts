@@ -6,7 +6,7 @@ import { readHorses, useStoredHorses } from '@/features/horses/application/use-h
 import { readSettings } from '@/features/preferences/application/use-settings';
 import { createStorageReader } from '@/infrastructure/storage/store-queries';
 import { useStoredValue } from '@/infrastructure/storage/use-stored-value';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { useServices } from '@/services/services-context';
 
 import { remindersStore } from '../data/reminders-store';
@@ -18,7 +18,7 @@ const SYNC_MUTATION_KEY = ['notification-sync'] as const;
 /** Returns a function that reconciles the scheduled notifications with what is stored. */
 export function useSyncNotifications(): () => void {
   const { notificationScheduler } = useServices();
-  const { notificationBodies } = useMessages().reminders;
+  const { notificationBodies } = useCatalog().reminders;
   const storage = createStorageReader(useQueryClient());
 
   return useMutation({
@@ -52,7 +52,7 @@ export function useAutomaticNotificationSync(): void {
   const horses = useStoredHorses();
   const isPro = useIsPro();
   const hasPermission = useHasNotificationPermission();
-  const messages = useMessages();
+  const messages = useCatalog();
 
   useEffect(() => {
     syncNotifications();

@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import {
   useHasNotificationPermission,
@@ -12,7 +12,7 @@ import { useHasSyncFailed, useSyncNotifications } from '../application/use-notif
 
 /** Explains whatever is keeping reminders from being delivered. */
 export function NotificationNotice({ hasReminders }: Readonly<{ hasReminders: boolean }>) {
-  const { common, reminders: text } = useMessages();
+  const { common, reminders: text } = useCatalog();
   const hasPermission = useHasNotificationPermission();
   const permissionRequest = useRequestNotificationPermission();
   const hasSyncFailed = useHasSyncFailed();

@@ -2,17 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { ChoiceField } from '@/components/form/choice-field';
+import { ChoiceField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/form-screen';
 import { useEditedRecord } from '@/components/form/use-edited-record';
-import { RefusalScreen } from '@/components/screen/modal-screen';
+import { RefusalScreen } from '@/components/screen/refusal-screen';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { TimePicker } from '@/components/ui/time-picker';
 import { useSelectedHorse } from '@/features/horses/application/horse-selection';
 import { useStoredHorses } from '@/features/horses/application/use-horses';
 import { HorseSwitcher } from '@/features/horses/presentation/horse-switcher';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useRequestNotificationPermission } from '../application/use-notification-permission';
 import { useDeleteReminder, useReminders, useSaveReminder } from '../application/use-reminders';
@@ -27,7 +27,7 @@ type FormValues = z.infer<typeof formSchema>;
 
 /** `reminderId` is undefined for a new reminder. */
 export function ReminderEditorScreen({ reminderId }: Readonly<{ reminderId?: string }>) {
-  const { common, horses: horseText, reminders: text } = useMessages();
+  const { horses: horseText, reminders: text } = useCatalog();
   const horses = useStoredHorses();
   const selectedHorse = useSelectedHorse();
   const saveReminder = useSaveReminder();
@@ -70,12 +70,7 @@ export function ReminderEditorScreen({ reminderId }: Readonly<{ reminderId?: str
       deletion={
         reminder && {
           label: text.deleteReminder,
-          confirmation: {
-            title: text.deleteTitle,
-            message: text.deleteBody,
-            confirmLabel: common.delete,
-            cancelLabel: common.cancel,
-          },
+          confirmation: { title: text.deleteTitle, message: text.deleteBody },
           onDelete: () => deleteReminder.mutateAsync(id),
         }
       }

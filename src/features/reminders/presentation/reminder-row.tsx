@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { useReportWriteFailure } from '@/components/form/use-report-write-failure';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Column, Row } from '@/components/ui/layout';
 import { listRowStyles } from '@/components/ui/list-row';
 import { Toggle } from '@/components/ui/switch-row';
@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import type { Horse } from '@/features/horses/domain/horse';
 import { HorseAvatar } from '@/illustrations/horse';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 
 import { useRequestNotificationPermission } from '../application/use-notification-permission';
@@ -19,7 +19,7 @@ import type { Reminder } from '../domain/reminder';
 import { useNextOccurrenceText } from './use-next-occurrence-text';
 
 export function ReminderRow({ reminder, horse }: Readonly<{ reminder: Reminder; horse: Horse }>) {
-  const { reminders: text } = useMessages();
+  const { reminders: text } = useCatalog();
   const { formatTimeOfDay } = useDateFormats();
   const saveReminder = useSaveReminder();
   const permissionRequest = useRequestNotificationPermission();
@@ -41,18 +41,18 @@ export function ReminderRow({ reminder, horse }: Readonly<{ reminder: Reminder; 
       >
         <HorseAvatar coatColor={horse.coatColor} size={48} />
         <Column isFlexible>
-          <AppText variant="title" color={reminder.enabled ? 'text' : 'textSecondary'}>
+          <ThemedText variant="title" color={reminder.enabled ? 'text' : 'textSecondary'}>
             {time}
-          </AppText>
-          <AppText variant="label">{task}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          </ThemedText>
+          <ThemedText variant="label">{task}</ThemedText>
+          <ThemedText variant="caption" color="textSecondary">
             {reminder.enabled ? nextOccurrence : text.off}
-          </AppText>
+          </ThemedText>
         </Column>
       </Touchable>
       <Toggle
         label={text.formatSwitchLabel(`${time}, ${task}`)}
-        // A switch is controlled, so it would spring back while the write is pending.
+        // A switch is controlled, so it would revert while the write is pending.
         value={saveReminder.isPending ? saveReminder.variables.enabled : reminder.enabled}
         onChange={setEnabled}
       />

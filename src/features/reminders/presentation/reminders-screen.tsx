@@ -10,7 +10,7 @@ import { useIsPro } from '@/features/billing/application/use-entitlement';
 import { UpgradePrompt } from '@/features/billing/presentation/upgrade-prompt';
 import { useStoredHorses } from '@/features/horses/application/use-horses';
 import { NoHorseState } from '@/features/horses/presentation/no-horse-state';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useReminders } from '../application/use-reminders';
 import { NotificationNotice } from './notification-notice';
@@ -21,7 +21,7 @@ function openNewReminder() {
 }
 
 export function RemindersScreen() {
-  const { tabs, reminders: text } = useMessages();
+  const { tabs, reminders: text } = useCatalog();
   const isPro = useIsPro();
   const hasReminders = useReminders().length > 0;
 
@@ -42,7 +42,7 @@ export function RemindersScreen() {
 }
 
 function ReminderList() {
-  const { reminders: text } = useMessages();
+  const { reminders: text } = useCatalog();
   const reminders = useReminders();
   const horses = useStoredHorses();
 

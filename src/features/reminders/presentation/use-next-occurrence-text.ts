@@ -6,10 +6,10 @@ import {
   type TimeOfDay,
 } from '@/infrastructure/local-time';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 export function useNextOccurrenceText(time: TimeOfDay): string {
-  const { reminders: text } = useMessages();
+  const { reminders: text } = useCatalog();
   const { formatTimeOfDay } = useDateFormats();
   const nowMs = useNowMs();
   const utcOffsetSeconds = getDeviceUtcOffsetSeconds(nowMs);

@@ -1,11 +1,11 @@
 import { Screen, ScrollContent } from '@/components/screen/screen';
 import { Card, Divider } from '@/components/ui/card';
 import { IconParagraph } from '@/components/ui/icon-text';
-import { WeatherAttribution } from '@/features/weather/presentation/weather-attribution';
-import { useMessages } from '@/localization/messages-context';
+import { ProviderCreditLink } from '@/features/weather/presentation/provider-credit-link';
+import { useCatalog } from '@/localization/messages-context';
 
 export function PrivacyScreen() {
-  const { privacy: text, tabs } = useMessages();
+  const { privacy: text, tabs } = useCatalog();
   return (
     <Screen title={text.title} backLabel={tabs.settings}>
       <ScrollContent>
@@ -18,7 +18,7 @@ export function PrivacyScreen() {
           <Divider />
           <IconParagraph icon="delete" title={text.deletionTitle} body={text.deletionBody} />
         </Card>
-        <WeatherAttribution />
+        <ProviderCreditLink />
       </ScrollContent>
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useReportWriteFailure } from '@/components/form/use-report-write-failure';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -12,11 +12,11 @@ import {
 } from '@/features/preferences/application/use-settings';
 import type { RegionalPreferences } from '@/features/preferences/domain/regional-preferences';
 import { TEMPERATURE_UNITS, WIND_UNITS } from '@/features/preferences/domain/units';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 
 export function RegionalPreferencesCard() {
-  const { settings: text } = useMessages();
+  const { settings: text } = useCatalog();
   const preferences = useRegionalPreferences();
   const updateSettings = useUpdateSettings();
   const reportWriteFailure = useReportWriteFailure();
@@ -64,7 +64,7 @@ function PreferenceRow<Value extends string>(
   const isNarrow = useIsNarrow();
   return (
     <Column gap="xs" style={!isNarrow && styles.inline}>
-      <AppText variant="bodyStrong">{props.label}</AppText>
+      <ThemedText variant="bodyStrong">{props.label}</ThemedText>
       <Column style={!isNarrow && styles.control}>
         <SegmentedControl {...props} />
       </Column>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useConfirm } from '@/components/form/use-confirm';
 import { Screen, ScrollContent } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -12,8 +13,7 @@ import { ProStatusGroup } from '@/features/billing/presentation/pro-status-group
 import { useReminders } from '@/features/reminders/application/use-reminders';
 import { useRugs } from '@/features/wardrobe/application/use-rugs';
 import { usePlaceLabel } from '@/features/weather/presentation/use-place-label';
-import { useMessages } from '@/localization/messages-context';
-import { useServices } from '@/services/services-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useDeleteAllData } from '../application/use-delete-all-data';
 import { RegionalPreferencesCard } from './regional-preferences-card';
@@ -27,7 +27,7 @@ export function SettingsScreen() {
     reminders,
     settings: text,
     wardrobe,
-  } = useMessages();
+  } = useCatalog();
   const isPro = useIsPro();
   const placeLabel = usePlaceLabel();
   const rugCount = useRugs().length;
@@ -84,17 +84,16 @@ export function SettingsScreen() {
 }
 
 function DeleteAllDataButton() {
-  const { common, settings: text } = useMessages();
-  const { showConfirmation } = useServices();
+  const { settings: text } = useCatalog();
+  const askConfirmation = useConfirm();
   const deleteAllData = useDeleteAllData();
   const showToast = useShowToast();
 
   async function confirmDeletion() {
-    const isConfirmed = await showConfirmation({
+    const isConfirmed = await askConfirmation({
       title: text.deleteAllTitle,
       message: text.deleteAllBody,
       confirmLabel: text.deleteAllConfirm,
-      cancelLabel: common.cancel,
     });
     if (!isConfirmed) return;
     deleteAllData.mutate(undefined, {

@@ -1,19 +1,20 @@
 import { useCommit } from '@/components/form/use-commit';
-import { ModalScreen, RefusalScreen } from '@/components/screen/modal-screen';
+import { ModalScreen } from '@/components/screen/modal-screen';
+import { RefusalScreen } from '@/components/screen/refusal-screen';
 import { useCloseScreen } from '@/components/screen/use-close-screen';
 import { useSelectedHorse } from '@/features/horses/application/horse-selection';
 import { useNowVerdicts } from '@/features/verdict/application/use-yard';
 import { RugPicker } from '@/features/wardrobe/presentation/rug-picker';
 import { useRecordRugChange } from '@/features/wardrobe/presentation/use-record-rug-change';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 export function ChangeRugScreen() {
-  const { common, rugs } = useMessages();
+  const { common, rugs } = useCatalog();
   const horse = useSelectedHorse();
   const verdicts = useNowVerdicts();
   const recordRugChange = useRecordRugChange();
   const closeScreen = useCloseScreen();
-  const { commit, hasFailed } = useCommit();
+  const { commitWrite, hasFailed } = useCommit();
 
   if (!horse) return <RefusalScreen />;
   return (
@@ -21,7 +22,7 @@ export function ChangeRugScreen() {
       <RugPicker
         horse={horse}
         advised={verdicts?.get(horse.id)?.advised}
-        onPick={(choice) => commit(() => recordRugChange({ horse, choice }), closeScreen)}
+        onPick={(choice) => commitWrite(() => recordRugChange({ horse, choice }), closeScreen)}
       />
     </ModalScreen>
   );

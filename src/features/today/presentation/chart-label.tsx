@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import type { ColorRole } from '@/theme/colors';
 
 import { MAX_LABEL_SCALE, type PositionedLabel } from './label-layout';
@@ -9,7 +9,7 @@ type ChartLabelProps = Readonly<{ label: PositionedLabel; top?: number; color?: 
 
 export function ChartLabel({ label, top = 0, color = 'text' }: ChartLabelProps) {
   return (
-    <AppText
+    <ThemedText
       variant={color === 'textSecondary' ? 'caption' : 'captionStrong'}
       color={color}
       numberOfLines={1}
@@ -18,7 +18,7 @@ export function ChartLabel({ label, top = 0, color = 'text' }: ChartLabelProps) 
       style={[styles.label, { top, left: label.left, width: label.width }]}
     >
       {label.text}
-    </AppText>
+    </ThemedText>
   );
 }
 

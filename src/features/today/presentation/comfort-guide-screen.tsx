@@ -3,10 +3,10 @@ import { ScrollContent } from '@/components/screen/screen';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconParagraph, IconText } from '@/components/ui/icon-text';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 export function ComfortGuideScreen() {
-  const { comfortGuide: text, common } = useMessages();
+  const { comfortGuide: text, common } = useCatalog();
   return (
     <ModalScreen title={text.title}>
       <ScrollContent>

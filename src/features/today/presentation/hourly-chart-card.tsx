@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import type { Horse } from '@/features/horses/domain/horse';
@@ -11,7 +11,7 @@ import { useWeatherContext } from '@/features/weather/application/use-weather';
 import { useFormatYardTime } from '@/features/weather/presentation/use-format-yard-time';
 import type { UpcomingHour } from '@/features/weather/domain/upcoming-hours';
 import { getLocalHour } from '@/infrastructure/local-time';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 
 import { CHART_HOUR_COUNT, computeHourlySeries, type HourlySeries } from '../domain/hourly-series';
@@ -28,7 +28,7 @@ const HORIZONTAL_INSET = 4 * SPACING.lg;
 type HourlyChartCardProps = Readonly<{ horse: Horse; upcomingHours: readonly UpcomingHour[] }>;
 
 export function HourlyChartCard({ horse, upcomingHours }: HourlyChartCardProps) {
-  const { hourlyChart: text } = useMessages();
+  const { hourlyChart: text } = useCatalog();
   const width = useWindowDimensions().width - HORIZONTAL_INSET;
   const series = computeHourlySeries(horse, upcomingHours);
   const description = useChartDescription(series);
@@ -36,12 +36,12 @@ export function HourlyChartCard({ horse, upcomingHours }: HourlyChartCardProps) 
   return (
     <Card>
       <Column>
-        <AppText role="heading" variant="bodyStrong">
+        <ThemedText role="heading" variant="bodyStrong">
           {text.title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
+        </ThemedText>
+        <ThemedText variant="caption" color="textSecondary">
           {text.subtitle}
-        </AppText>
+        </ThemedText>
       </Column>
       <Column accessible role="img" aria-label={description} gap="xs">
         <FeelsLikePlot series={series} width={width} />
@@ -55,7 +55,7 @@ export function HourlyChartCard({ horse, upcomingHours }: HourlyChartCardProps) 
 
 /** The chart's facts as sentences, for screen readers. */
 function useChartDescription({ coldest, mildest, weightSpans }: HourlySeries): string {
-  const messages = useMessages();
+  const messages = useCatalog();
   const text = messages.hourlyChart;
   const { formatWholeDegrees } = useUnits();
   const formatTime = useFormatYardTime();
@@ -79,7 +79,7 @@ function useChartDescription({ coldest, mildest, weightSpans }: HourlySeries): s
 type TimeAxisProps = Readonly<{ upcomingHours: readonly UpcomingHour[]; width: number }>;
 
 function TimeAxis({ upcomingHours, width }: TimeAxisProps) {
-  const { hourlyChart } = useMessages();
+  const { hourlyChart } = useCatalog();
   const { fontScale } = useWindowDimensions();
   const { utcOffsetSeconds } = useWeatherContext().clock;
   const formatTime = useFormatYardTime();

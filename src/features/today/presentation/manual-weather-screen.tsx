@@ -2,19 +2,18 @@ import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { getFieldProps } from '@/components/form/field-props';
+import { NumberField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/form-screen';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Card } from '@/components/ui/card';
 import { RowGroup } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Stepper } from '@/components/ui/stepper';
 import { useReadings } from '@/features/weather/application/use-weather';
 import {
   useClearManualWeather,
   useSaveManualWeather,
 } from '@/features/weather/application/use-weather-mutations';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 
 import { findWindPreset, WIND_PRESETS } from '../domain/wind-presets';
@@ -24,7 +23,7 @@ import { VerdictPreview } from './verdict-preview';
 const WIND_STEP = 5;
 
 export function ManualWeatherScreen() {
-  const { common, manualWeather: text, weather: weatherText } = useMessages();
+  const { common, manualWeather: text, weather: weatherText } = useCatalog();
   const saveManualWeather = useSaveManualWeather();
   const clearManualWeather = useClearManualWeather();
   const [hadManualReading] = useState(useReadings().manual !== null);
@@ -40,7 +39,6 @@ export function ManualWeatherScreen() {
       title: text.clearTitle,
       message: text.clearBody,
       confirmLabel: text.clearConfirm,
-      cancelLabel: common.cancel,
     },
     onDelete: () => clearManualWeather.mutateAsync(),
   };
@@ -54,62 +52,57 @@ export function ManualWeatherScreen() {
       deletion={hadManualReading ? deletion : undefined}
     >
       <RowGroup>
-        <Controller
+        <NumberField
           control={control}
           name="tempC"
-          render={(state) => (
-            <Stepper
-              {...getFieldProps(state)}
-              label={text.temperature}
-              hint={text.tapToType}
-              rule={temperature.rule}
-            />
-          )}
+          label={text.temperature}
+          hint={text.tapToType}
+          rule={temperature.rule}
         />
-        <Controller
+        <NumberField
           control={control}
           name="overnightLowC"
-          render={(state) => (
-            <Stepper {...getFieldProps(state)} label={text.overnightLow} rule={temperature.rule} />
-          )}
+          label={text.overnightLow}
+          rule={temperature.rule}
         />
       </RowGroup>
       <RowGroup>
-        <Controller
-          control={control}
-          name="windKmh"
-          render={(state) => (
-            <>
-              <Stepper
-                {...getFieldProps(state)}
-                label={text.wind}
-                hint={wind.rule.unit}
-                rule={wind.rule}
-                step={WIND_STEP}
-              />
-              <View style={styles.presets}>
-                <SegmentedControl
-                  label={text.windPresetsLabel}
-                  options={WIND_PRESETS.map((preset) => ({
-                    value: preset,
-                    label: text.windPresets[preset.name],
-                  }))}
-                  value={windKmh === undefined ? null : findWindPreset(windKmh)}
-                  onChange={(preset) => state.field.onChange(wind.formatWholeInput(preset.windKmh))}
-                />
-              </View>
-            </>
-          )}
-        />
+        <View>
+          <NumberField
+            control={control}
+            name="windKmh"
+            label={text.wind}
+            hint={wind.rule.unit}
+            rule={wind.rule}
+            step={WIND_STEP}
+          />
+          <View style={styles.presets}>
+            <SegmentedControl
+              label={text.windPresetsLabel}
+              options={WIND_PRESETS.map((preset) => ({
+                value: preset,
+                label: text.windPresets[preset.name],
+              }))}
+              value={windKmh === undefined ? null : findWindPreset(windKmh)}
+              onChange={(preset) =>
+                form.setValue('windKmh', wind.formatWholeInput(preset.windKmh), {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
+            />
+          </View>
+        </View>
       </RowGroup>
       <Card style={styles.sky}>
-        <AppText variant="bodyStrong">{text.raining}</AppText>
+        <ThemedText variant="bodyStrong">{text.raining}</ThemedText>
         <Controller
           control={control}
           name="raining"
-          render={(state) => (
+          render={({ field: { value, onChange } }) => (
             <SegmentedControl
-              {...getFieldProps(state)}
+              value={value}
+              onChange={onChange}
               label={text.raining}
               options={[
                 { value: false, label: common.no },
@@ -118,13 +111,14 @@ export function ManualWeatherScreen() {
             />
           )}
         />
-        <AppText variant="bodyStrong">{text.sun}</AppText>
+        <ThemedText variant="bodyStrong">{text.sun}</ThemedText>
         <Controller
           control={control}
           name="sun"
-          render={(state) => (
+          render={({ field: { value, onChange } }) => (
             <SegmentedControl
-              {...getFieldProps(state)}
+              value={value}
+              onChange={onChange}
               label={text.sun}
               options={[
                 { value: 'none', label: weatherText.sunLevels.none, icon: 'cloud' },

@@ -6,11 +6,11 @@ import {
   EnterWeatherButton,
   RefreshRecoveryButtons,
 } from '@/features/weather/presentation/weather-actions';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 /** Today before the first reading: either it is being fetched, or something prevented that. */
 export function NoWeatherState({ horse }: Readonly<{ horse: Horse }>) {
-  const { weather } = useMessages();
+  const { weather } = useCatalog();
   const { failure } = useWeatherRefresh();
   const scene = { coatColor: horse.coatColor, clip: horse.clip };
 

@@ -22,7 +22,7 @@ import { WeatherNotice } from '@/features/weather/presentation/weather-notice';
 import { HorseScene } from '@/illustrations/horse-scene';
 import type { Sky } from '@/illustrations/sky-band';
 import { clampToRange } from '@/infrastructure/numbers';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useUpcomingHours } from '../application/use-outlook';
 import { VerdictHeading } from './verdict-heading';
@@ -41,7 +41,7 @@ function getSky(conditions: WeatherConditions): Sky {
 type NowSectionProps = Readonly<{ horse: Horse; weather: ActiveWeather; verdict: Verdict }>;
 
 export function NowSection({ horse, weather, verdict }: NowSectionProps) {
-  const { today } = useMessages();
+  const { today } = useCatalog();
   const { height, fontScale } = useWindowDimensions();
   const isPro = useIsPro();
   const { clock } = useWeatherContext();

@@ -10,7 +10,7 @@ import type { Warning } from '@/features/verdict/domain/warnings';
 import { useRugs } from '@/features/wardrobe/application/use-rugs';
 import type { ActiveWeather } from '@/features/weather/domain/active-weather';
 import { WeatherStrip } from '@/features/weather/presentation/weather-strip';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useUpcomingHours } from '../application/use-outlook';
 import { hasEnoughHours } from '../domain/hourly-series';
@@ -32,7 +32,7 @@ export function OutlookSection(props: OutlookSectionProps) {
 }
 
 function Outlook(props: OutlookSectionProps) {
-  const { comfortGuide, today } = useMessages();
+  const { comfortGuide, today } = useCatalog();
   const isPro = useIsPro();
   const hasRugs = useRugs().length > 0;
 
@@ -70,7 +70,7 @@ function Outlook(props: OutlookSectionProps) {
 }
 
 function HourlyOutlook({ horse, weather, nowWarnings }: OutlookSectionProps) {
-  const { hourlyChart } = useMessages();
+  const { hourlyChart } = useCatalog();
   const upcomingHours = useUpcomingHours(weather);
 
   if (!hasEnoughHours(upcomingHours)) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconText } from '@/components/ui/icon-text';
@@ -12,7 +12,7 @@ import { omitRepeatedWarnings, type Warning } from '@/features/verdict/domain/wa
 import { ChoiceIcon } from '@/features/wardrobe/presentation/rug-appearance';
 import { formatFill, formatWeightClass } from '@/features/wardrobe/presentation/rug-labels';
 import type { ActiveWeather } from '@/features/weather/domain/active-weather';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 
@@ -25,7 +25,7 @@ type PeriodPairProps = Readonly<{
 }>;
 
 export function PeriodPair({ horse, weather, nowWarnings }: PeriodPairProps) {
-  const { today, verdict: verdictText } = useMessages();
+  const { today, verdict: verdictText } = useCatalog();
   const isNarrow = useIsNarrow();
   const periods = usePeriodVerdicts(weather).flatMap(({ name, verdicts }) => {
     const verdict = verdicts.get(horse.id);
@@ -56,7 +56,7 @@ export function PeriodPair({ horse, weather, nowWarnings }: PeriodPairProps) {
 }
 
 function PeriodCard({ title, verdict }: Readonly<{ title: string; verdict: Verdict }>) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const { formatWholeDegrees } = useUnits();
   const { advised } = verdict;
   const details = [
@@ -69,19 +69,19 @@ function PeriodCard({ title, verdict }: Readonly<{ title: string; verdict: Verdi
       <SpreadRow>
         <Row gap="xs">
           <Icon name={verdict.period === 'day' ? 'sun' : 'moon'} size={18} color="textSecondary" />
-          <AppText variant="labelStrong" color="textSecondary">
+          <ThemedText variant="labelStrong" color="textSecondary">
             {title}
-          </AppText>
+          </ThemedText>
         </Row>
         <ChoiceIcon choice={advised} height={24} />
       </SpreadRow>
       <Column>
-        <AppText variant="bodyStrong">
+        <ThemedText variant="bodyStrong">
           {advised.rug?.name ?? formatWeightClass(advised, messages)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
+        </ThemedText>
+        <ThemedText variant="caption" color="textSecondary">
           {details.join(' · ')}
-        </AppText>
+        </ThemedText>
       </Column>
       {verdict.requiresWaterproof && <IconText icon="rain" text={messages.wardrobe.waterproof} />}
     </Card>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Screen, ScrollContent } from '@/components/screen/screen';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { PullToRefresh } from '@/components/ui/refresh-control';
@@ -15,7 +15,7 @@ import { useActiveWeather, useYardDate } from '@/features/weather/application/us
 import { useWeatherRefresh } from '@/features/weather/application/use-weather-refresh';
 import { usePlaceLabel } from '@/features/weather/presentation/use-place-label';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING, TOUCH_SIZE } from '@/theme/metrics';
 
 import { NoWeatherState } from './no-weather-state';
@@ -23,7 +23,7 @@ import { NowSection } from './now-section';
 import { OutlookSection } from './outlook-section';
 
 export function TodayScreen() {
-  const { today } = useMessages();
+  const { today } = useCatalog();
   const horse = useSelectedHorse();
   const weather = useActiveWeather();
   const verdicts = useNowVerdicts();
@@ -56,16 +56,16 @@ export function TodayScreen() {
         ) : (
           <NoWeatherState horse={horse} />
         )}
-        <AppText variant="caption" color="textSecondary" style={styles.disclaimer}>
+        <ThemedText variant="caption" color="textSecondary" style={styles.disclaimer}>
           {today.disclaimer}
-        </AppText>
+        </ThemedText>
       </ScrollContent>
     </Screen>
   );
 }
 
 function PlaceAndDate() {
-  const { place } = useMessages();
+  const { place } = useCatalog();
   const { formatDate } = useDateFormats();
   const today = useYardDate();
   const placeLabel = usePlaceLabel();
@@ -77,18 +77,18 @@ function PlaceAndDate() {
         style={styles.place}
       >
         <Icon name="pin" size={18} />
-        <AppText
+        <ThemedText
           variant="labelStrong"
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
           style={styles.placeLabel}
         >
           {placeLabel}
-        </AppText>
+        </ThemedText>
       </Touchable>
-      <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>
+      <ThemedText variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>
         {formatDate(today)}
-      </AppText>
+      </ThemedText>
     </Row>
   );
 }

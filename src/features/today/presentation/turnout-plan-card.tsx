@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconText } from '@/components/ui/icon-text';
@@ -23,7 +23,7 @@ import { useWeatherContext } from '@/features/weather/application/use-weather';
 import type { UpcomingHour } from '@/features/weather/domain/upcoming-hours';
 import { useFormatYardTime } from '@/features/weather/presentation/use-format-yard-time';
 import { getNextOccurrenceMs, type TimeOfDay } from '@/infrastructure/local-time';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useTurnoutPlans } from '../application/use-outlook';
 
@@ -34,7 +34,7 @@ type TurnoutPlanCardProps = Readonly<{
 }>;
 
 export function TurnoutPlanCard({ horse, upcomingHours, nowWarnings }: TurnoutPlanCardProps) {
-  const { turnoutPlan: text } = useMessages();
+  const { turnoutPlan: text } = useCatalog();
   const { clock } = useWeatherContext();
   const [pick, setPick] = useState<{ time: TimeOfDay; expiryMs: number } | null>(null);
 
@@ -45,18 +45,18 @@ export function TurnoutPlanCard({ horse, upcomingHours, nowWarnings }: TurnoutPl
   return (
     <Card>
       <SpreadRow>
-        <AppText role="heading" variant="bodyStrong">
+        <ThemedText role="heading" variant="bodyStrong">
           {text.question}
-        </AppText>
+        </ThemedText>
         <Row gap="xs">
           <TimePicker
             label={text.timeLabel}
             value={returnTime}
             onChange={(time) => setPick({ time, expiryMs: getNextOccurrenceMs(time, clock) })}
           />
-          <AppText aria-hidden variant="bodyStrong">
+          <ThemedText aria-hidden variant="bodyStrong">
             ?
-          </AppText>
+          </ThemedText>
         </Row>
       </SpreadRow>
       {plans && advice ? (
@@ -75,7 +75,7 @@ export function TurnoutPlanCard({ horse, upcomingHours, nowWarnings }: TurnoutPl
 type PlanDetailsProps = Readonly<{ horse: Horse; window: TurnoutWindow; advice: TurnoutAdvice }>;
 
 function PlanDetails({ horse, window, advice }: PlanDetailsProps) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const text = messages.turnoutPlan;
   const { nowMs } = useWeatherContext().clock;
   const formatTime = useFormatYardTime();
@@ -96,11 +96,11 @@ function PlanDetails({ horse, window, advice }: PlanDetailsProps) {
       <Row gap="md">
         <ChoiceIcon choice={advised} height={36} />
         <Column isFlexible>
-          <AppText variant="bodyStrong">{formatChoice(advised, messages)}</AppText>
+          <ThemedText variant="bodyStrong">{formatChoice(advised, messages)}</ThemedText>
           {fitLines.map((line) => (
-            <AppText key={line} variant="caption" color="textSecondary">
+            <ThemedText key={line} variant="caption" color="textSecondary">
               {line}
-            </AppText>
+            </ThemedText>
           ))}
         </Column>
       </Row>

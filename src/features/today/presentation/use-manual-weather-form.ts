@@ -7,14 +7,14 @@ import { createMeasurementField } from '@/features/preferences/presentation/meas
 import { useActiveWeather } from '@/features/weather/application/use-weather';
 import { isWetWeather, SUN_LEVELS } from '@/features/weather/domain/weather-conditions';
 import { TEMPERATURE_RANGE_C, WIND_RANGE_KMH } from '@/features/weather/domain/weather-reading';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 /** The starting point of the steppers when there has never been a reading. */
 const INITIAL_WEATHER = { tempC: 5, overnightLowC: 0, windKmh: 0 };
 
 /** A form prefilled from the weather that Today shows. */
 export function useManualWeatherForm() {
-  const messages = useMessages();
+  const messages = useCatalog();
   const { tempUnit, windUnit } = useUnits();
   const weather = useActiveWeather();
   const conditions = weather?.conditions;

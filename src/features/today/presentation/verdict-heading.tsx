@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { IconText } from '@/components/ui/icon-text';
 import { Column } from '@/components/ui/layout';
 import { useAnnouncement } from '@/components/ui/use-announcement';
@@ -17,7 +17,7 @@ import {
 } from '@/features/wardrobe/presentation/rug-labels';
 import { useNowMs } from '@/infrastructure/clock';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 function getActionKey({ action, advised }: Verdict) {
   if (action !== 'leave') return action;
@@ -25,7 +25,7 @@ function getActionKey({ action, advised }: Verdict) {
 }
 
 export function VerdictHeading({ horse, verdict }: Readonly<{ horse: Horse; verdict: Verdict }>) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const isFocused = useIsFocused();
   const { formatTimestamp } = useDateFormats();
   const nowMs = useNowMs();
@@ -44,16 +44,16 @@ export function VerdictHeading({ horse, verdict }: Readonly<{ horse: Horse; verd
   return (
     <Column gap="xs">
       <Column>
-        <AppText variant="caption" color="textSecondary">
+        <ThemedText variant="caption" color="textSecondary">
           {[messages.today.now, horse.name, wearing].join(' · ')}
-        </AppText>
-        <AppText role="heading" variant="headline">
+        </ThemedText>
+        <ThemedText role="heading" variant="headline">
           {action}
-        </AppText>
-        <AppText color="textSecondary">
-          <AppText variant="bodyStrong">{advised.rug?.name ?? weight}</AppText>
+        </ThemedText>
+        <ThemedText color="textSecondary">
+          <ThemedText variant="bodyStrong">{advised.rug?.name ?? weight}</ThemedText>
           {advised.rug && ` · ${weight}`}
-        </AppText>
+        </ThemedText>
       </Column>
       <AdviceNotes advice={verdict} />
       {chosenUntil !== null && <IconText icon="clock" color="primary" text={chosenUntil} />}

@@ -9,11 +9,11 @@ import { formatChoice } from '@/features/wardrobe/presentation/rug-labels';
 import { useWeatherContext } from '@/features/weather/application/use-weather';
 import { createReadingConditions } from '@/features/weather/domain/active-weather';
 import { createManualReading, type ManualWeather } from '@/features/weather/domain/weather-reading';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 /** The answer that saving `weather` would give. `weather` is undefined while the form is invalid. */
 export function VerdictPreview({ weather }: Readonly<{ weather: ManualWeather | undefined }>) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const { formatTemperature } = useUnits();
   const horse = useSelectedHorse();
   const yard = useYard();

@@ -1,12 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Row } from '@/components/ui/layout';
 import { chooseWeight, getWeightClass } from '@/features/wardrobe/domain/rug-choice';
 import { WEIGHT_MARK_COLORS } from '@/features/wardrobe/presentation/rug-appearance';
 import { formatShortFill } from '@/features/wardrobe/presentation/rug-labels';
 import type { Messages } from '@/localization/british-messages';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 import { useColors } from '@/theme/use-colors';
 
@@ -23,7 +23,7 @@ function formatSpanLabel(weightG: SpanWeight, messages: Messages): string {
 }
 
 function useHasRoomForLabel(width: number): (span: WeightSpan) => boolean {
-  const messages = useMessages();
+  const messages = useCatalog();
   const { fontScale } = useWindowDimensions();
   return ({ weightG, hourCount }) =>
     estimateLabelWidth(formatSpanLabel(weightG, messages), fontScale) <=
@@ -39,7 +39,7 @@ function useMarkStyle() {
 }
 
 export function WeightStrip({ spans, width }: WeightStripProps) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const hasRoomForLabel = useHasRoomForLabel(width);
   const getMarkStyle = useMarkStyle();
 
@@ -52,14 +52,14 @@ export function WeightStrip({ spans, width }: WeightStripProps) {
           <View key={startIndex} style={{ flex: hourCount }}>
             <View style={[styles.span, getMarkStyle(weightG)]}>
               {hasRoomForLabel(span) && (
-                <AppText
+                <ThemedText
                   variant="captionStrong"
                   color={WEIGHT_MARK_COLORS[weightClass].text}
                   maxFontSizeMultiplier={MAX_LABEL_SCALE}
                   numberOfLines={1}
                 >
                   {formatSpanLabel(weightG, messages)}
-                </AppText>
+                </ThemedText>
               )}
             </View>
           </View>
@@ -71,7 +71,7 @@ export function WeightStrip({ spans, width }: WeightStripProps) {
 
 /** Names the weights that have no span wide enough for a label. */
 export function WeightLegend({ spans, width }: WeightStripProps) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const hasRoomForLabel = useHasRoomForLabel(width);
   const getMarkStyle = useMarkStyle();
   const labeledWeights = spans.filter(hasRoomForLabel).map(({ weightG }) => weightG);
@@ -85,11 +85,11 @@ export function WeightLegend({ spans, width }: WeightStripProps) {
       {weights.map((weightG) => (
         <Row key={String(weightG)} gap="xs">
           <View style={[styles.swatch, getMarkStyle(weightG)]} />
-          <AppText variant="caption" color="textSecondary">
+          <ThemedText variant="caption" color="textSecondary">
             {typeof weightG === 'number'
               ? formatShortFill(chooseWeight(weightG), messages)
               : formatSpanLabel(weightG, messages)}
-          </AppText>
+          </ThemedText>
         </Row>
       ))}
     </Row>

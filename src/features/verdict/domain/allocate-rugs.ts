@@ -8,7 +8,7 @@ export type Yard = Readonly<{ horses: readonly Horse[]; rugs: readonly Rug[] }>;
 
 type AllocationRule<Result> = Readonly<{
   getDeficitC: (horse: Horse) => number;
-  decide: (horse: Horse, availableRugs: readonly Rug[]) => Result;
+  decideForHorse: (horse: Horse, availableRugs: readonly Rug[]) => Result;
 }>;
 
 /**
@@ -17,7 +17,7 @@ type AllocationRule<Result> = Readonly<{
  */
 export function allocateRugs<Result extends Decision>(
   { horses, rugs }: Yard,
-  { getDeficitC, decide }: AllocationRule<Result>,
+  { getDeficitC, decideForHorse }: AllocationRule<Result>,
 ): Map<string, Result> {
   const wearerIdByRugId = new Map(horses.map((horse) => [horse.currentRugId, horse.id]));
   const sharedRugs: Rug[] = [];
@@ -36,7 +36,7 @@ export function allocateRugs<Result extends Decision>(
   const results = new Map<string, Result>();
   for (const { horse } of coldestFirst) {
     const reservedRugs = reservedRugsByHorseId.get(horse.id) ?? [];
-    const result = decide(horse, [...reservedRugs, ...pool.listCandidates()]);
+    const result = decideForHorse(horse, [...reservedRugs, ...pool.listCandidates()]);
     if (result.advised.rug) pool.withdrawRug(result.advised.rug);
     results.set(horse.id, result);
   }

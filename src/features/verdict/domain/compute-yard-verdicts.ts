@@ -9,6 +9,6 @@ export type VerdictsByHorseId = ReadonlyMap<string, Verdict>;
 export function computeYardVerdicts(yard: Yard, conditions: WeatherConditions): VerdictsByHorseId {
   return allocateRugs(yard, {
     getDeficitC: (horse) => assessConditions(horse, conditions).deficitC,
-    decide: (horse, rugs) => computeVerdict({ horse, conditions, rugs }),
+    decideForHorse: (horse, rugs) => computeVerdict({ horse, conditions, rugs }),
   });
 }

@@ -50,17 +50,17 @@ export function findForecastAlert(input: AlertInput): ForecastAlert | null {
   return isLighter && heavierChange ? { ...change, reversal: heavierChange } : change;
 }
 
-/** Describes the first run of hours whose target differs from the current one as `matches` asks. */
+/** Describes the first run of hours whose target differs from the current one in a way that `isRelevant` accepts. */
 function findChange(
   hours: readonly AssessedHour[],
   current: Assessment,
-  matches: (weightChange: number) => boolean,
+  isRelevant: (weightChange: number) => boolean,
 ): WeatherChange | null {
   const run = groupIntoRuns(
     hours,
     ({ assessment }) =>
       assessment !== null &&
-      matches(compareWeights(assessment.targetWeightG, current.targetWeightG)),
+      isRelevant(compareWeights(assessment.targetWeightG, current.targetWeightG)),
   ).find(({ key: isMatch, items }) => isMatch && items.length >= MIN_RUN_HOUR_COUNT);
   if (!run?.items[0].assessment) return null;
 

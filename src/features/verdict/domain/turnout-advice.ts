@@ -70,7 +70,7 @@ export function computeYardTurnoutAdvice(
   return allocateRugs(yard, {
     getDeficitC: (horse) =>
       Math.max(...hourlyConditions.map((hour) => assessConditions(horse, hour).deficitC)),
-    decide: (horse, rugs) => {
+    decideForHorse: (horse, rugs) => {
       const plan = computeTurnoutPlan({ horse, hourlyConditions });
       const { targetWeightG, isWet } = plan;
       const decision = decideAction({ horse, targetWeightG, isWet, rugs });

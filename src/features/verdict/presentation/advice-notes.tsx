@@ -3,7 +3,7 @@ import { Notice } from '@/components/ui/notice';
 import { useRugs } from '@/features/wardrobe/application/use-rugs';
 import { chooseWeight } from '@/features/wardrobe/domain/rug-choice';
 import { formatWeight } from '@/features/wardrobe/presentation/rug-labels';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import type { Verdict } from '../domain/compute-verdict';
 import { getFillDistanceG, SAME_WEIGHT_TOLERANCE_G } from '../domain/match-rug';
@@ -16,7 +16,7 @@ type Advice = Pick<
 
 /** How the advised rug relates to the target weight and the wardrobe. */
 export function AdviceNotes({ advice }: Readonly<{ advice: Advice }>) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const text = messages.verdict;
   const hasRugs = useRugs().length > 0;
   const { advised, targetWeightG } = advice;
@@ -39,7 +39,7 @@ export function AdviceNotes({ advice }: Readonly<{ advice: Advice }>) {
 }
 
 export function WarningNotices({ warnings }: Readonly<{ warnings: readonly Warning[] }>) {
-  const { verdict } = useMessages();
+  const { verdict } = useCatalog();
   return warnings.map((warning) => (
     <Notice key={warning} tone="warning" icon="warning" body={verdict.warnings[warning]} />
   ));
@@ -47,7 +47,7 @@ export function WarningNotices({ warnings }: Readonly<{ warnings: readonly Warni
 
 /** The compact form, for use inside a card. */
 export function WarningLines({ warnings }: Readonly<{ warnings: readonly Warning[] }>) {
-  const { verdict } = useMessages();
+  const { verdict } = useCatalog();
   return warnings.map((warning) => (
     <IconText key={warning} icon="warning" color="warningText" text={verdict.warnings[warning]} />
   ));

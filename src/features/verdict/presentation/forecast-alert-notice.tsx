@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { useUnits } from '@/features/preferences/application/use-units';
 import { useFormatYardTime } from '@/features/weather/presentation/use-format-yard-time';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import type { ForecastAlert } from '../domain/forecast-alert';
 
@@ -20,7 +20,7 @@ const PRESENTATIONS: Record<ForecastAlert['kind'], { icon: IconName; needsMore: 
 type ForecastAlertNoticeProps = Readonly<{ horseName: string; alert: ForecastAlert }>;
 
 export function ForecastAlertNotice({ horseName, alert }: ForecastAlertNoticeProps) {
-  const { forecastAlert: text } = useMessages();
+  const { forecastAlert: text } = useCatalog();
   const { formatWholeDegrees } = useUnits();
   const formatTime = useFormatYardTime();
 

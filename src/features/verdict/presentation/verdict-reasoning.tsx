@@ -1,8 +1,8 @@
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Gauge } from '@/components/ui/gauge';
 import { Column, SpreadRow } from '@/components/ui/layout';
 import { useUnits } from '@/features/preferences/application/use-units';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import type { Verdict } from '../domain/compute-verdict';
 import { DEFICIT_THRESHOLD_C } from '../domain/target-weight';
@@ -14,7 +14,7 @@ type VerdictReasoningProps = Readonly<{ horseName: string; verdict: Verdict }>;
 
 /** Feels-like, its position among the weight bands, and the reasons. */
 export function VerdictReasoning({ horseName, verdict }: VerdictReasoningProps) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const units = useUnits();
   const { lowC, highC } = verdict.comfortRange;
   const { light, medium, heavy } = DEFICIT_THRESHOLD_C;
@@ -28,13 +28,13 @@ export function VerdictReasoning({ horseName, verdict }: VerdictReasoningProps) 
   return (
     <Column gap="sm">
       <SpreadRow>
-        <AppText variant="title" isTabular>
+        <ThemedText variant="title" isTabular>
           {messages.verdict.formatFeelsLike(units.formatTemperature(verdict.feelsLikeC))}
-        </AppText>
+        </ThemedText>
         {terms.length > 0 && (
-          <AppText variant="label" color="textSecondary">
+          <ThemedText variant="label" color="textSecondary">
             {terms.join(', ')}
-          </AppText>
+          </ThemedText>
         )}
       </SpreadRow>
       <Gauge
@@ -57,9 +57,9 @@ export function VerdictReasoning({ horseName, verdict }: VerdictReasoningProps) 
         {reasons
           .filter(({ isTerm }) => !isTerm)
           .map(({ text }) => (
-            <AppText key={text} variant="label">
+            <ThemedText key={text} variant="label">
               {text}
-            </AppText>
+            </ThemedText>
           ))}
       </Column>
     </Column>

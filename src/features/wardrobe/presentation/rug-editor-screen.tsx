@@ -1,22 +1,18 @@
 import { router } from 'expo-router';
 import { Controller, useWatch } from 'react-hook-form';
 
-import { getFieldProps } from '@/components/form/field-props';
+import { NumberField, SwatchField, SwitchField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/form-screen';
 import { useEditedRecord } from '@/components/form/use-edited-record';
-import { RefusalScreen } from '@/components/screen/modal-screen';
+import { RefusalScreen } from '@/components/screen/refusal-screen';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Stepper } from '@/components/ui/stepper';
-import { SwatchPicker } from '@/components/ui/swatch-picker';
-import { SwitchRow } from '@/components/ui/switch-row';
-import { TextField } from '@/components/ui/text-field';
 import { useStoredHorses } from '@/features/horses/application/use-horses';
 import { HorseSwitcher } from '@/features/horses/presentation/horse-switcher';
 import { RUG_PALETTES } from '@/illustrations/palettes';
 import { parseNumberInput } from '@/infrastructure/number-input';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useDeleteRug, useRugs, useSaveRug } from '../application/use-rugs';
 import { RUG_COLORS } from '../domain/rug';
@@ -33,7 +29,7 @@ type RugEditorScreenProps = Readonly<{
 }>;
 
 export function RugEditorScreen({ rugId, templateId }: RugEditorScreenProps) {
-  const { common, forms, wardrobe: text } = useMessages();
+  const { forms, wardrobe: text } = useCatalog();
   const rugs = useRugs();
   const horses = useStoredHorses();
   const saveRug = useSaveRug();
@@ -54,67 +50,40 @@ export function RugEditorScreen({ rugId, templateId }: RugEditorScreenProps) {
       deletion={
         rug && {
           label: text.deleteRug,
-          confirmation: {
-            title: text.formatDeleteTitle(rug.name),
-            message: text.deleteBody,
-            confirmLabel: common.delete,
-            cancelLabel: common.cancel,
-          },
+          confirmation: { title: text.formatDeleteTitle(rug.name), message: text.deleteBody },
           onDelete: () => deleteRug.mutateAsync(rug),
         }
       }
     >
       <RugStage rug={{ fillG, color, neckCover }} height={104} />
-      <Controller
+      <TextField
         control={control}
         name="name"
-        render={(state) => (
-          <TextField
-            {...getFieldProps(state)}
-            label={forms.name}
-            placeholder={text.namePlaceholder}
-          />
-        )}
+        label={forms.name}
+        placeholder={text.namePlaceholder}
       />
       <RowGroup>
-        <Controller
+        <NumberField
           control={control}
           name="fillG"
-          render={(state) => (
-            <Stepper
-              {...getFieldProps(state)}
-              label={text.fill}
-              hint={text.fillHint}
-              rule={FILL_RULE}
-              step={FILL_STEP_G}
-            />
-          )}
+          label={text.fill}
+          hint={text.fillHint}
+          rule={FILL_RULE}
+          step={FILL_STEP_G}
         />
         {(['waterproof', 'neckCover'] as const).map((name) => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            render={({ field: { value, onChange } }) => (
-              <SwitchRow label={text[name]} value={value} onChange={onChange} />
-            )}
-          />
+          <SwitchField key={name} control={control} name={name} label={text[name]} />
         ))}
       </RowGroup>
-      <Controller
+      <SwatchField
         control={control}
         name="color"
-        render={(state) => (
-          <SwatchPicker
-            {...getFieldProps(state)}
-            label={text.color}
-            options={RUG_COLORS.map((value) => ({
-              value,
-              label: text.colors[value],
-              color: RUG_PALETTES[value].fabric,
-            }))}
-          />
-        )}
+        label={text.color}
+        options={RUG_COLORS.map((value) => ({
+          value,
+          label: text.colors[value],
+          color: RUG_PALETTES[value].fabric,
+        }))}
       />
       <Section title={text.assignedTo}>
         <Controller

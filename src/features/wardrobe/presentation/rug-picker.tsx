@@ -2,7 +2,7 @@ import { CardSectionList } from '@/components/screen/card-section-list';
 import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import type { Horse } from '@/features/horses/domain/horse';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useRugs, useWearersByRugId } from '../application/use-rugs';
 import { sortRugsByFill } from '../domain/rug';
@@ -25,7 +25,7 @@ type RugPickerProps = Readonly<{
 
 /** The advised rug, then owned rugs and plain weights. A rug on another horse cannot be picked. */
 export function RugPicker({ horse, advised, onPick }: RugPickerProps) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const text = messages.rugs;
   const rugs = useRugs();
   const wearersByRugId = useWearersByRugId();

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { contentStyles } from '@/components/screen/screen';
-import { ChoiceGrid, ChoiceTile } from '@/components/ui/choice-grid';
-import { useMessages } from '@/localization/messages-context';
+import { ChoiceGrid, OptionTile } from '@/components/ui/choice-grid';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 
 import { sortRugsByFill, type Rug } from '../domain/rug';
@@ -23,7 +23,7 @@ type RugSelectionFieldProps = Readonly<{
 
 /** A form control that selects one of `rugs` or a plain weight. */
 export function RugSelectionField({ rugs, value, onChange }: RugSelectionFieldProps) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const { fontScale } = useWindowDimensions();
   const [initialValue] = useState(value);
 
@@ -44,7 +44,7 @@ export function RugSelectionField({ rugs, value, onChange }: RugSelectionFieldPr
           keyExtractor={({ id }) => id}
           renderItem={({ item: rug }) => (
             <View style={{ width: RUG_TILE_WIDTH * fontScale }}>
-              <ChoiceTile
+              <OptionTile
                 option={{
                   value: rug.id,
                   label: rug.name,

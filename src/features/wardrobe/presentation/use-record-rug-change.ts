@@ -5,7 +5,7 @@ import { updateHorses } from '@/features/horses/application/use-horses';
 import type { Horse } from '@/features/horses/domain/horse';
 import { applyRugState, getRugState, type RugState } from '@/features/horses/domain/rug-state';
 import { useStorageMutation } from '@/infrastructure/storage/use-storage-mutation';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import type { RugChoice } from '../domain/rug-choice';
 import { formatChoiceName } from './rug-labels';
@@ -31,7 +31,7 @@ function createRugState({ horse, choice, untilMs }: RugChange): RugState {
 
 /** Returns a function that records a change and offers to undo it. It rejects if the write fails. */
 export function useRecordRugChange(): (change: RugChange) => Promise<void> {
-  const messages = useMessages();
+  const messages = useCatalog();
   const showToast = useShowToast();
   const reportWriteFailure = useReportWriteFailure();
   const { mutateAsync: writeRugState } = useStorageMutation(

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { createNameField, createNumberField } from '@/localization/input-schemas';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { FILL_RANGE_G, rugSchema, type Rug } from '../domain/rug';
 
@@ -18,7 +18,7 @@ const NEW_RUG: Omit<Rug, 'id'> = {
 };
 
 export function useRugForm(rug: Omit<Rug, 'id'> = NEW_RUG) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const schema = rugSchema
     .omit({ id: true })
     .extend({ name: createNameField(messages), fillG: createNumberField(FILL_RULE, messages) });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { contentStyles, Screen, ScrollContent } from '@/components/screen/screen';
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useIsPro } from '@/features/billing/application/use-entitlement';
 import { UpgradePrompt } from '@/features/billing/presentation/upgrade-prompt';
 import { useStoredHorses } from '@/features/horses/application/use-horses';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 
 import { useRugs, useWearersByRugId } from '../application/use-rugs';
@@ -25,7 +25,7 @@ function openNewRug() {
 }
 
 export function WardrobeScreen() {
-  const { tabs, wardrobe } = useMessages();
+  const { tabs, wardrobe } = useCatalog();
   const isPro = useIsPro();
   const rugs = useRugs();
 
@@ -45,7 +45,7 @@ export function WardrobeScreen() {
 }
 
 function WardrobeGrid({ rugs }: Readonly<{ rugs: readonly Rug[] }>) {
-  const { wardrobe, rugs: rugText } = useMessages();
+  const { wardrobe, rugs: rugText } = useCatalog();
   const horses = useStoredHorses();
   const wearersByRugId = useWearersByRugId();
   const { width, fontScale } = useWindowDimensions();
@@ -90,7 +90,7 @@ function WardrobeGrid({ rugs }: Readonly<{ rugs: readonly Rug[] }>) {
 }
 
 function RugTile({ rug, usageText }: Readonly<{ rug: Rug; usageText: string }>) {
-  const { wardrobe, rugs } = useMessages();
+  const { wardrobe, rugs } = useCatalog();
   const details = [
     rugs.formatGrams(rug.fillG),
     rug.waterproof ? wardrobe.waterproof : wardrobe.notWaterproof,
@@ -101,13 +101,13 @@ function RugTile({ rug, usageText }: Readonly<{ rug: Rug; usageText: string }>) 
       <Card style={[styles.stretched, styles.tile]}>
         <RugStage rug={rug} height={62} />
         <Column>
-          <AppText variant="bodyStrong">{rug.name}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <ThemedText variant="bodyStrong">{rug.name}</ThemedText>
+          <ThemedText variant="caption" color="textSecondary">
             {details.join(' · ')}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
+          </ThemedText>
+          <ThemedText variant="caption" color="textSecondary">
             {usageText}
-          </AppText>
+          </ThemedText>
         </Column>
       </Card>
     </Touchable>

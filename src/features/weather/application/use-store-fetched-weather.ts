@@ -15,7 +15,7 @@ type StoreRequest = Readonly<{
   signal: AbortSignal;
 }>;
 
-/** Drops a result that a change of location or Delete all data has overtaken. */
+/** Drops a result that a change of location or Delete all data has superseded. */
 export function useStoreFetchedWeather() {
   const queryClient = useQueryClient();
   return useStorageMutation(async (storage, request: StoreRequest) => {

@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
-import { getFieldProps } from '@/components/form/field-props';
+import { TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/form-screen';
 import { Button } from '@/components/ui/button';
 import { IconText } from '@/components/ui/icon-text';
 import { ErrorNotice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { TextField } from '@/components/ui/text-field';
 import { useSettings } from '@/features/preferences/application/use-settings';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { useServices } from '@/services/services-context';
 
 import { useSaveLocation, type LocationChange } from '../application/use-weather-mutations';
@@ -19,7 +18,7 @@ import { parseCoordinates } from '../domain/parse-coordinates';
 import { createPlaceFormSchema } from './place-form-schema';
 
 export function PlaceScreen({ startsWithFixedPlace }: Readonly<{ startsWithFixedPlace: boolean }>) {
-  const messages = useMessages();
+  const messages = useCatalog();
   const { place } = messages;
   const { locationProvider } = useServices();
   const { locationMode, placeLabel, manualLat, manualLon } = useSettings();
@@ -64,30 +63,20 @@ export function PlaceScreen({ startsWithFixedPlace }: Readonly<{ startsWithFixed
         <IconText icon="info" text={place.gpsExplanation} />
       ) : (
         <>
-          <Controller
+          <TextField
             control={control}
             name="label"
-            render={(state) => (
-              <TextField
-                {...getFieldProps(state)}
-                label={place.label}
-                placeholder={place.labelPlaceholder}
-                autoCapitalize="words"
-              />
-            )}
+            label={place.label}
+            placeholder={place.labelPlaceholder}
+            autoCapitalize="words"
           />
-          <Controller
+          <TextField
             control={control}
             name="coordinates"
-            render={(state) => (
-              <TextField
-                {...getFieldProps(state)}
-                label={place.coordinates}
-                placeholder={place.coordinatesPlaceholder}
-                keyboardType="numbers-and-punctuation"
-                autoCapitalize="characters"
-              />
-            )}
+            label={place.coordinates}
+            placeholder={place.coordinatesPlaceholder}
+            keyboardType="numbers-and-punctuation"
+            autoCapitalize="characters"
           />
           {parsed.kind === 'parsed' ? (
             <IconText icon="pin" color="primary" text={formatCoordinates(parsed.coordinates)} />
@@ -103,7 +92,7 @@ export function PlaceScreen({ startsWithFixedPlace }: Readonly<{ startsWithFixed
 }
 
 function CurrentPositionButton(props: Readonly<{ onLocated: (position: Coordinates) => void }>) {
-  const { place } = useMessages();
+  const { place } = useCatalog();
   const { locationProvider } = useServices();
   const {
     mutate,

@@ -1,8 +1,8 @@
 import { useSettings } from '@/features/preferences/application/use-settings';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 export function usePlaceLabel(): string {
-  const { place } = useMessages();
+  const { place } = useCatalog();
   const { locationMode, placeLabel } = useSettings();
   return locationMode === 'manual' && placeLabel !== null ? placeLabel : place.currentLocation;
 }

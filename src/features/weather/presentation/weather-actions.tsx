@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ComponentProps } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { useServices } from '@/services/services-context';
 
 import { useWeatherRefresh } from '../application/use-weather-refresh';
@@ -12,7 +12,7 @@ import { isLocationFailure } from '../domain/refresh-policy';
 type ButtonStyleProps = Pick<ComponentProps<typeof Button>, 'variant' | 'isCompact'>;
 
 export function EnterWeatherButton(props: ButtonStyleProps) {
-  const { weather } = useMessages();
+  const { weather } = useCatalog();
   return (
     <Button
       {...props}
@@ -25,7 +25,7 @@ export function EnterWeatherButton(props: ButtonStyleProps) {
 
 /** The buttons that can resolve the last failed refresh. */
 export function RefreshRecoveryButtons(props: ButtonStyleProps) {
-  const { common, weather } = useMessages();
+  const { common, weather } = useCatalog();
   const { failure, isRefreshing, refreshWeather } = useWeatherRefresh();
   return (
     <>
@@ -53,7 +53,7 @@ export function RefreshRecoveryButtons(props: ButtonStyleProps) {
 /** The system may no longer show its prompt, so a refusal turns this into a link to settings. */
 function AllowLocationButton(props: ButtonStyleProps & Readonly<{ onGranted: () => void }>) {
   const { onGranted, ...styleProps } = props;
-  const { common, weather } = useMessages();
+  const { common, weather } = useCatalog();
   const { locationProvider } = useServices();
   const [wasRefused, setWasRefused] = useState(false);
 
@@ -71,7 +71,7 @@ function AllowLocationButton(props: ButtonStyleProps & Readonly<{ onGranted: () 
 
 /** The visible alternative to pull to refresh. Shows only its icon unless it has a `label`. */
 export function RefreshButton({ label }: Readonly<{ label?: string }>) {
-  const { weather } = useMessages();
+  const { weather } = useCatalog();
   const { isRefreshing, refreshWeather } = useWeatherRefresh();
   return (
     <Button

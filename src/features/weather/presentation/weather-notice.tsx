@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Notice } from '@/components/ui/notice';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 
 import { useWeatherContext } from '../application/use-weather';
 import { useSelectSavedForecast } from '../application/use-weather-mutations';
@@ -12,9 +12,9 @@ import { readSavedForecast, type ActiveWeather } from '../domain/active-weather'
 import { isLocationFailure } from '../domain/refresh-policy';
 import { EnterWeatherButton, RefreshRecoveryButtons } from './weather-actions';
 
-/** Says so whenever the answer is not based on current weather, and offers a way to fix that. */
+/** Reports a stale reading, a saved forecast or a failed refresh, with the recovery actions. */
 export function WeatherNotice({ weather }: Readonly<{ weather: ActiveWeather }>) {
-  const { weather: text } = useMessages();
+  const { weather: text } = useCatalog();
   const { formatTimestamp } = useDateFormats();
   const context = useWeatherContext();
   const { failure, isRefreshing, wasUserInitiated } = useWeatherRefresh();
@@ -62,7 +62,7 @@ export function WeatherNotice({ weather }: Readonly<{ weather: ActiveWeather }>)
     return <Notice tone="neutral" icon="clock" title={cause ?? undefined} body={body} />;
   }
 
-  // Someone who entered the weather by hand hears of a failure only after asking for live weather.
+  // With a manual reading, only the failure of a user-initiated refresh is reported.
   if (cause === null || (weather.source === 'manual' && !wasUserInitiated)) return null;
   return (
     <Notice tone="neutral" icon="stale" title={cause} body={text.formatAsOf(fetchTime)}>

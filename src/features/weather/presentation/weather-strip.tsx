@@ -1,22 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, SpreadRow } from '@/components/ui/layout';
 import { useUnits } from '@/features/preferences/application/use-units';
 import { useDateFormats } from '@/localization/date-formats-context';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 
 import { useWeatherContext } from '../application/use-weather';
 import type { ActiveWeather } from '../domain/active-weather';
 import { isWetWeather } from '../domain/weather-conditions';
 import { RefreshButton } from './weather-actions';
-import { WeatherAttribution } from './weather-attribution';
+import { ProviderCreditLink } from './provider-credit-link';
 
 export function WeatherStrip({ weather }: Readonly<{ weather: ActiveWeather }>) {
-  const { common, weather: text } = useMessages();
+  const { common, weather: text } = useCatalog();
   const { formatDegrees, formatWind } = useUnits();
   const { formatTimestamp } = useDateFormats();
   const { clock, deviceUtcOffsetSeconds } = useWeatherContext();
@@ -48,15 +48,15 @@ export function WeatherStrip({ weather }: Readonly<{ weather: ActiveWeather }>) 
       <Divider />
       <SpreadRow>
         <Column>
-          <AppText variant="caption" color="textSecondary">
+          <ThemedText variant="caption" color="textSecondary">
             {formatSource(formatTimestamp(weather.fetchedAt, clock.nowMs))}
-          </AppText>
+          </ThemedText>
           {clock.utcOffsetSeconds !== deviceUtcOffsetSeconds && (
-            <AppText variant="caption" color="textSecondary">
+            <ThemedText variant="caption" color="textSecondary">
               {text.otherTimeZone}
-            </AppText>
+            </ThemedText>
           )}
-          {source !== 'manual' && <WeatherAttribution />}
+          {source !== 'manual' && <ProviderCreditLink />}
         </Column>
         <RefreshButton label={source === 'manual' ? text.useLive : undefined} />
       </SpreadRow>
@@ -70,12 +70,12 @@ function Measurement({ icon, label, value }: MeasurementProps) {
   return (
     <View accessible role="img" aria-label={`${label}: ${value}`} style={styles.measurement}>
       <Icon name={icon} color="textSecondary" />
-      <AppText variant="labelStrong" isTabular style={styles.value}>
+      <ThemedText variant="labelStrong" isTabular style={styles.value}>
         {value}
-      </AppText>
-      <AppText variant="caption" color="textSecondary">
+      </ThemedText>
+      <ThemedText variant="caption" color="textSecondary">
         {label}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

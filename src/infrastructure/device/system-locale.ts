@@ -2,7 +2,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DeviceLocale } from '@/services/services';
 
-export function getDeviceLocale(): DeviceLocale {
+export function readSystemLocale(): DeviceLocale {
   const [{ languageTag, regionCode }] = getLocales();
   const [{ uses24hourClock }] = getCalendars();
   return { languageTag, regionCode, uses24HourClock: uses24hourClock };

@@ -1,10 +1,10 @@
 import { getCalendars, getLocales, type Calendar, type Locale } from 'expo-localization';
 
-import { getDeviceLocale } from './device-locale';
+import { readSystemLocale } from './system-locale';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
 
-describe('getDeviceLocale', () => {
+describe('readSystemLocale', () => {
   it.each([true, false, null])(
     'returns the preferred locale and a 24-hour setting of %s',
     (uses24hourClock) => {
@@ -16,7 +16,7 @@ describe('getDeviceLocale', () => {
         ]);
       jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock } as Calendar]);
 
-      expect(getDeviceLocale()).toEqual({
+      expect(readSystemLocale()).toEqual({
         languageTag: 'en-GB',
         regionCode: 'US',
         uses24HourClock: uses24hourClock,

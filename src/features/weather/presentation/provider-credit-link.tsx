@@ -1,21 +1,21 @@
 import { openURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { ThemedText } from '@/components/ui/themed-text';
 import { Touchable } from '@/components/ui/touchable';
-import { useMessages } from '@/localization/messages-context';
+import { useCatalog } from '@/localization/messages-context';
 import { TOUCH_SIZE } from '@/theme/metrics';
 
 const PROVIDER_URL = 'https://open-meteo.com/';
 
 /** The provider's CC BY 4.0 licence requires this link wherever its data is shown. */
-export function WeatherAttribution() {
-  const { weather } = useMessages();
+export function ProviderCreditLink() {
+  const { weather } = useCatalog();
   return (
     <Touchable role="link" onPress={() => openURL(PROVIDER_URL)} style={styles.link}>
-      <AppText variant="caption" color="textSecondary" style={styles.text}>
+      <ThemedText variant="caption" color="textSecondary" style={styles.text}>
         {weather.attribution}
-      </AppText>
+      </ThemedText>
     </Touchable>
   );
 }

@@ -5,12 +5,12 @@ import { SPACING, TOUCH_SIZE } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/typography';
 import { useColors } from '@/theme/use-colors';
 
-import { AppText } from './app-text';
+import { ThemedText } from './themed-text';
 import { Card } from './card';
 import { FieldError } from './field-error';
 import { Column, Row } from './layout';
 
-type TextFieldProps = Pick<TextInputProps, 'placeholder' | 'autoCapitalize' | 'keyboardType'> &
+type TextInputCardProps = Pick<TextInputProps, 'placeholder' | 'autoCapitalize' | 'keyboardType'> &
   Readonly<{
     label: string;
     leading?: ReactNode;
@@ -19,22 +19,22 @@ type TextFieldProps = Pick<TextInputProps, 'placeholder' | 'autoCapitalize' | 'k
     onChange: (text: string) => void;
   }>;
 
-export function TextField({
+export function TextInputCard({
   label,
   leading,
   errorMessage,
   onChange,
   ...inputProps
-}: TextFieldProps) {
+}: TextInputCardProps) {
   const colors = useColors();
   return (
     <Card style={styles.card}>
       <Row gap="md">
         {leading}
         <Column isFlexible>
-          <AppText variant="caption" color="textSecondary">
+          <ThemedText variant="caption" color="textSecondary">
             {label}
-          </AppText>
+          </ThemedText>
           <TextInput
             {...inputProps}
             aria-label={label}

@@ -4,7 +4,7 @@ import type { ColorRole } from '@/theme/colors';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 import { useColors } from '@/theme/use-colors';
 
-type AppTextProps = TextProps & {
+type ThemedTextProps = TextProps & {
   variant?: TextVariant;
   color?: ColorRole;
   /** For a number that changes in place. */
@@ -14,13 +14,13 @@ type AppTextProps = TextProps & {
 /** Headlines are large already; scaled further, single words would break across lines. */
 const MAX_HEADLINE_SCALE = 1.4;
 
-export function AppText({
+export function ThemedText({
   variant = 'body',
   color = 'text',
   isTabular,
   style,
   ...props
-}: AppTextProps) {
+}: ThemedTextProps) {
   const colors = useColors();
   return (
     <Text
