@@ -46,7 +46,6 @@ export const NORTH_AMERICAN_MESSAGES: Messages = {
   forecast: {
     ...british.forecast,
     noDataBody: 'Fetch it when you have signal. It then stays on this phone for the barn.',
-    noLocationBody: 'The forecast needs to know where the barn is.',
   },
   horseEditor: {
     ...british.horseEditor,

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const NARROW_WIDTH = 350;
+const DEFAULT_MIN_WIDTH = 350;
 
 /** True on a small phone or with large text, where side-by-side content has to stack. */
-export function useIsNarrow(): boolean {
+export function useIsNarrow(minWidth = DEFAULT_MIN_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROW_WIDTH;
+  return width / fontScale < minWidth;
 }

@@ -71,7 +71,7 @@ it('shows a loading state until the first forecast arrives', async () => {
 it('offers a place when there is no location', async () => {
   await launchApp({ stored: buildProState(), location: 'denied', url });
 
-  expect(screen.getByText('The forecast needs to know where the yard is.')).toBeVisible();
+  expect(screen.getByText('The forecast needs to know where your horses are kept.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Choose a place' })).toBeVisible();
 });
 

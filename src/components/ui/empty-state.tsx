@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { HorseScene, type HorseSceneProps } from '@/illustrations/horse-scene';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { SceneCard, type SceneCardProps } from '@/illustrations/scene-card';
+import { SPACING } from '@/theme/metrics';
 
 import { ThemedText } from './themed-text';
 import { Column } from './layout';
 
 type EmptyStateProps = Readonly<{
-  scene?: Partial<Omit<HorseSceneProps, 'height'>>;
+  scene?: SceneCardProps;
   title: string;
   body: string;
   /** The actions that lead out of this state. */
@@ -16,12 +16,9 @@ type EmptyStateProps = Readonly<{
 }>;
 
 export function EmptyState({ scene, title, body, children }: EmptyStateProps) {
-  const { height } = useWindowDimensions();
   return (
     <Column gap="lg">
-      <View style={styles.picture}>
-        <HorseScene sky="cloud" coatColor="bay" rug={null} {...scene} height={height * 0.24} />
-      </View>
+      <SceneCard {...scene} />
       <Column gap="xs">
         <ThemedText role="heading" variant="title" style={styles.text}>
           {title}
@@ -36,6 +33,5 @@ export function EmptyState({ scene, title, body, children }: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  picture: { borderRadius: RADIUS.card, overflow: 'hidden' },
   text: { textAlign: 'center', paddingHorizontal: SPACING.sm },
 });

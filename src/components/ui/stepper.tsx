@@ -15,6 +15,9 @@ import { FieldError } from './field-error';
 import { playSelectionHaptic } from './haptics';
 import { Column, Row } from './layout';
 
+/** Below this window width, a one-word label no longer fits beside the controls. */
+const MIN_INLINE_WIDTH = 370;
+
 type StepperProps = Readonly<{
   label: string;
   hint?: string;
@@ -37,7 +40,7 @@ export function Stepper(props: StepperProps) {
   const { label, hint, rule, step = 1, value, errorMessage, onChange } = props;
   const { forms } = useCatalog();
   const colors = useColors();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(MIN_INLINE_WIDTH);
 
   /** Moves to the next multiple of `step` in `direction`. */
   function applyStep(direction: 1 | -1) {
@@ -58,7 +61,7 @@ export function Stepper(props: StepperProps) {
             </ThemedText>
           )}
         </Column>
-        <Row gap="xs">
+        <Row style={styles.controls}>
           <Button
             variant="tonal"
             icon="remove"
@@ -69,6 +72,8 @@ export function Stepper(props: StepperProps) {
             aria-label={label}
             accessibilityHint={errorMessage ?? hint}
             value={value}
+            placeholder="–"
+            placeholderTextColor={colors.textSecondary}
             onChangeText={onChange}
             keyboardType={getKeyboardType(rule)}
             returnKeyType="done"
@@ -97,12 +102,13 @@ export function Stepper(props: StepperProps) {
 const styles = StyleSheet.create({
   stepper: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm + 2 },
   inline: { flexDirection: 'row', alignItems: 'center' },
+  controls: { gap: 0 },
   input: {
     fontFamily: TEXT_STYLES.title.fontFamily,
     fontSize: TEXT_STYLES.title.fontSize,
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
-    width: 88,
+    width: 96,
     minHeight: TOUCH_SIZE.button,
     padding: 0,
   },

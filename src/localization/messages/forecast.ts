@@ -8,7 +8,7 @@ export const forecast = {
   loadingBody: 'This takes a few seconds.',
   noDataTitle: 'No forecast yet',
   noDataBody: 'Fetch it when you have signal. It then stays on this phone for the yard.',
-  noLocationBody: 'The forecast needs to know where the yard is.',
+  noLocationBody: 'The forecast needs to know where your horses are kept.',
   formatRange: (min: string, max: string) => `${min} to ${max}`,
   formatUpdated: (time: string) => `Updated ${time}`,
   formatDayConditions: (high: string, wind: string) => `High of ${high} · wind ${wind}`,

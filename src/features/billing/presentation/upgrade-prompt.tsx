@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ModalScreen } from '@/components/screen/modal-screen';
 import { ScrollContent } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import type { SceneCardProps } from '@/illustrations/scene-card';
 import type { Messages } from '@/localization/british-messages';
 import { useCatalog } from '@/localization/messages-context';
 
@@ -12,7 +13,7 @@ import { useIsPro } from '../application/use-entitlement';
 
 type ProFeature = keyof Messages['billing']['promptTitles'];
 
-const SCENES: Record<ProFeature, ComponentProps<typeof EmptyState>['scene']> = {
+const SCENES: Record<ProFeature, SceneCardProps> = {
   horses: { sky: 'sun', coatColor: 'dun', rug: { color: 'green', weightClass: 'light' } },
   forecast: { sky: 'rain', coatColor: 'chestnut', rug: { color: 'navy', weightClass: 'medium' } },
   wardrobe: { coatColor: 'grey', rug: { color: 'red', weightClass: 'heavy', hasNeckCover: true } },

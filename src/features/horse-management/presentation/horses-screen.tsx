@@ -6,6 +6,9 @@ import { Notice } from '@/components/ui/notice';
 import { useStoredHorses } from '@/features/horses/application/use-horses';
 import { NoHorseState } from '@/features/horses/presentation/no-horse-state';
 import { useYard } from '@/features/verdict/application/use-yard';
+import { getCurrentChoice } from '@/features/wardrobe/domain/rug-choice';
+import { getRugAppearance } from '@/features/wardrobe/presentation/rug-appearance';
+import { SceneCard } from '@/illustrations/scene-card';
 import { useCatalog } from '@/localization/messages-context';
 
 import { listEntries } from '../domain/yard-jobs';
@@ -14,7 +17,7 @@ import { HorseList } from './horse-list';
 import { YardListScreen } from './yard-list-screen';
 
 export function HorsesScreen() {
-  const { billing, tabs, yardList: text } = useCatalog();
+  const { tabs, yardList: text } = useCatalog();
   const storedHorses = useStoredHorses();
   const yard = useYard();
   const [activeHorse] = yard.horses;
@@ -35,15 +38,14 @@ export function HorsesScreen() {
       <HorseList
         header={
           hasLapsed ? (
-            <Notice tone="warning" icon="lock" title={text.readOnlyTitle} body={text.readOnlyBody}>
-              <Button
-                variant="surface"
-                isCompact
-                label={billing.seePro}
-                onPress={() => router.navigate('/paywall')}
-              />
-            </Notice>
-          ) : undefined
+            <LapseNotice />
+          ) : (
+            <SceneCard
+              coatColor={activeHorse.coatColor}
+              clip={activeHorse.clip}
+              rug={getRugAppearance(getCurrentChoice(activeHorse, yard.rugs))}
+            />
+          )
         }
         sections={[
           { key: 'active', title: hasLapsed ? text.active : undefined, data: listEntries(yard) },
@@ -55,5 +57,19 @@ export function HorsesScreen() {
         ]}
       />
     </Screen>
+  );
+}
+
+function LapseNotice() {
+  const { billing, yardList: text } = useCatalog();
+  return (
+    <Notice tone="warning" icon="lock" title={text.readOnlyTitle} body={text.readOnlyBody}>
+      <Button
+        variant="surface"
+        isCompact
+        label={billing.seePro}
+        onPress={() => router.navigate('/paywall')}
+      />
+    </Notice>
   );
 }
