@@ -10,7 +10,7 @@ import { setUpApp } from './support/test-context';
 
 const context = setUpApp('dev');
 
-/** Contrast is measured wrongly while a press or an entrance is still fading. */
+/** Contrast is measured wrongly while a pressed control is still fading back in. */
 function waitForOpaqueControls(page: Page) {
   return page.waitForFunction(`[...document.querySelectorAll('#root div, #root button')].every(
     (element) => ['0', '1'].includes(getComputedStyle(element).opacity) || element.closest('[aria-disabled="true"]'))`);
@@ -29,7 +29,10 @@ async function listViolations(page: Page): Promise<string[]> {
 describe('axe-core', { concurrency: 2 }, () => {
   for (const state of SCREEN_STATES) {
     it(`finds no serious or critical violation in ${state.name}`, async () => {
-      const page = await openPhonePage(context.browser, { startTime: state.startTime });
+      const page = await openPhonePage(context.browser, {
+        startTime: state.startTime,
+        reducedMotion: 'reduce',
+      });
       await showScreenState(page, context.app.origin, state);
       await page.evaluate(axeCore.source);
 

@@ -14,7 +14,7 @@ export type RuggedHorseProps = Readonly<{
   clip?: ClipStyle;
   rug: RugAppearance | null;
   height: number;
-  /** Circles the spot to feel under the rug. */
+  /** Draws a circle on the rug, just behind the withers. */
   marksWithers?: boolean;
 }>;
 

@@ -8,7 +8,7 @@ import { StoredValuesContext } from '@/infrastructure/storage/use-stored-value';
 /**
  * Keeps an unfocused tab on the state that it last showed, so that a write or a clock tick
  * recomputes one screen instead of five. The navigator's `freezeOnBlur` option is not used, because
- * it can send React into an endless render loop.
+ * with it React's test renderer enters an infinite render loop.
  */
 export function PauseWhenUnfocused({ children }: Readonly<{ children: ReactNode }>) {
   const isPaused = !useIsFocused();

@@ -50,7 +50,7 @@ export function findForecastAlert(input: AlertInput): ForecastAlert | null {
   return isLighter && heavierChange ? { ...change, reversal: heavierChange } : change;
 }
 
-/** Describes the first run of hours whose target differs from the current one in a way that `isRelevant` accepts. */
+/** Describes the first run of hours whose change of target weight satisfies `isRelevant`. */
 function findChange(
   hours: readonly AssessedHour[],
   current: Assessment,
