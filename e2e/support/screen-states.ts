@@ -92,7 +92,7 @@ export const SCREEN_STATES: readonly ScreenState[] = [
   { name: 'forecast-all', url: '/forecast?scenario=extreme&weather=arctic&locale=en-US', setUp: (page) => selectOption(page, 'All'), text: 'Today' },
   { name: 'forecast-day', url: '/forecast?scenario=pro', setUp: createPressStep('Wed'), text: 'High of' },
   { name: 'forecast-loading', url: '/forecast?scenario=pro&weather=slow', text: 'Fetching the week' },
-  { name: 'forecast-offline', url: '/forecast?scenario=pro&weather=offline', text: 'Fetch it when' },
+  { name: 'forecast-offline', url: '/forecast?scenario=pro&weather=offline', text: 'Fetch the forecast when' },
   { name: 'forecast-no-location', url: '/?scenario=free&location=denied', setUp: createPurchaseStep('/forecast?location=denied'), text: 'needs to know' },
   { name: 'forecast-upgrade', url: '/forecast?scenario=free', text: 'See Withers Pro' },
 

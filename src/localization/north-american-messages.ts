@@ -45,7 +45,8 @@ export const NORTH_AMERICAN_MESSAGES: Messages = {
   },
   forecast: {
     ...british.forecast,
-    noDataBody: 'Fetch it when you have signal. It then stays on this phone for the barn.',
+    noDataBody:
+      'Fetch the forecast when you have signal. It then stays on this phone for the barn.',
   },
   horseEditor: {
     ...british.horseEditor,

@@ -7,7 +7,7 @@ export const forecast = {
   loadingTitle: 'Fetching the week ahead',
   loadingBody: 'This takes a few seconds.',
   noDataTitle: 'No forecast yet',
-  noDataBody: 'Fetch it when you have signal. It then stays on this phone for the yard.',
+  noDataBody: 'Fetch the forecast when you have signal. It then stays on this phone for the yard.',
   noLocationBody: 'The forecast needs to know where your horses are kept.',
   formatRange: (min: string, max: string) => `${min} to ${max}`,
   formatUpdated: (time: string) => `Updated ${time}`,
