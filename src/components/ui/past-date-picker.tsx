@@ -1,7 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
 import { useNowMs } from '@/infrastructure/clock';
-import type { LocalDate } from '@/infrastructure/local-time';
+import { getDeviceDate, type LocalDate } from '@/infrastructure/local-time';
 import { useDateFormats } from '@/localization/date-formats-context';
 import { useServices } from '@/services/services-context';
 
@@ -23,8 +21,8 @@ export function PastDatePicker({ label, value, onChange }: PastDatePickerProps) 
       // Noon, because on the day of a DST change midnight may not exist.
       value={new Date(`${value}T12:00:00`)}
       valueText={formatDate(value)}
-      maximumDate={new Date(`${lightFormat(nowMs, 'yyyy-MM-dd')}T23:59:59`)}
-      onChange={(date) => onChange(lightFormat(date, 'yyyy-MM-dd'))}
+      maximumDate={new Date(`${getDeviceDate(nowMs)}T23:59:59`)}
+      onChange={(date) => onChange(getDeviceDate(date.getTime()))}
     />
   );
 }

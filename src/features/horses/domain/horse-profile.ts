@@ -1,6 +1,7 @@
 import { upsertById } from '@/infrastructure/collections';
 
 import { advanceAge, type Horse } from './horse';
+import { getCurrentSelection, isSameSelection, type RugSelection } from './rug-selection';
 import { applyRugState } from './rug-state';
 
 /** What the horse editor submits. `ageYears` is the age today. */
@@ -8,7 +9,7 @@ export type HorseProfile = Pick<
   Horse,
   'name' | 'clip' | 'breed' | 'coatColor' | 'ageYears' | 'bcs' | 'shelter' | 'isStabledAtNight'
 > &
-  Readonly<{ currentRug: Readonly<{ weightG: number | null; rugId: string | null }> }>;
+  Readonly<{ currentRug: RugSelection }>;
 
 /** Creates or updates horse `id`. An unchanged age or rug keeps its timestamp. */
 export function applyHorseProfile(
@@ -38,9 +39,7 @@ export function applyHorseProfile(
     ...(isAgeChanged && { ageYears, ageEnteredAt: now }),
   });
 
-  const isRugChanged =
-    currentRug.weightG !== existing.currentRugWeightG || currentRug.rugId !== existing.currentRugId;
-  if (!isRugChanged) return updatedHorses;
+  if (isSameSelection(currentRug, getCurrentSelection(existing))) return updatedHorses;
   return applyRugState(updatedHorses, id, {
     currentRugWeightG: currentRug.weightG,
     currentRugId: currentRug.rugId,

@@ -17,16 +17,14 @@ import { parseNumberInput } from '@/infrastructure/number-input';
 import { useCatalog } from '@/localization/messages-context';
 
 import { BREEDS, CLIPS, COAT_COLORS, SHELTERS } from '../domain/horse';
-import type { HorseProfile } from '../domain/horse-profile';
+import type { RugSelection } from '../domain/rug-selection';
 import { AGE_RULE, BCS_RULE, type HorseForm } from './use-horse-form';
-
-type CurrentRug = HorseProfile['currentRug'];
 
 type HorseFieldsProps = Readonly<{
   control: HorseForm['control'];
   renderRugField: (props: {
-    value: CurrentRug;
-    onChange: (rug: CurrentRug) => void;
+    value: RugSelection;
+    onChange: (rug: RugSelection) => void;
   }) => ReactElement;
 }>;
 

@@ -17,6 +17,7 @@ import {
   type Horse,
 } from '../domain/horse';
 import type { HorseProfile } from '../domain/horse-profile';
+import { getCurrentSelection, NO_RUG_SELECTION, rugSelectionSchema } from '../domain/rug-selection';
 
 const DEFAULT_AGE_YEARS = 10;
 const DEFAULT_BCS = 5;
@@ -41,7 +42,7 @@ export function useHorseForm(horse: Horse | undefined) {
     shelter: z.enum(SHELTERS, horseEditor.shelterRequired),
     isStabledAtNight: z.boolean(),
     coatColor: z.enum(COAT_COLORS),
-    currentRug: z.object({ weightG: z.number().nullable(), rugId: z.string().nullable() }),
+    currentRug: rugSelectionSchema,
   });
 
   return useForm<z.input<typeof schema>, unknown, HorseProfile>({
@@ -55,7 +56,7 @@ export function useHorseForm(horse: Horse | undefined) {
       shelter: horse?.shelter,
       isStabledAtNight: horse?.isStabledAtNight ?? false,
       coatColor: horse?.coatColor ?? 'bay',
-      currentRug: { weightG: horse?.currentRugWeightG ?? null, rugId: horse?.currentRugId ?? null },
+      currentRug: horse ? getCurrentSelection(horse) : NO_RUG_SELECTION,
     },
   });
 }

@@ -1,10 +1,11 @@
 import type { Horse } from '@/features/horses/domain/horse';
+import type { RugSelection } from '@/features/horses/domain/rug-selection';
 import type { Rug } from '@/features/wardrobe/domain/rug';
 
 import type { LogEntry } from './log-entry';
 
 export type LogEntryValues = Pick<LogEntry, 'date' | 'feelsLikeC' | 'feedback'> &
-  Readonly<{ rug: Readonly<{ weightG: number | null; rugId: string | null }> }>;
+  Readonly<{ rug: RugSelection }>;
 
 type EntryContext = Readonly<{
   id: string;

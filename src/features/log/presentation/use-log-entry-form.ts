@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Horse } from '@/features/horses/domain/horse';
+import { getCurrentSelection, rugSelectionSchema } from '@/features/horses/domain/rug-selection';
 import { useUnits } from '@/features/preferences/application/use-units';
 import { createMeasurementField } from '@/features/preferences/presentation/measurement-field';
 import { computeFeelsLike } from '@/features/verdict/domain/feels-like';
@@ -26,7 +27,7 @@ export function useLogEntryForm(horse: Horse, entry: LogEntry | undefined) {
     feedback: z.enum(FEEDBACK_VALUES, messages.log.feedbackRequired),
     date: z.iso.date(),
     feelsLikeC: feelsLike.schema,
-    rug: z.object({ weightG: z.number().nullable(), rugId: z.string().nullable() }),
+    rug: rugSelectionSchema,
   });
 
   const feelsLikeC =
@@ -37,9 +38,7 @@ export function useLogEntryForm(horse: Horse, entry: LogEntry | undefined) {
       feedback: entry?.feedback,
       date: entry?.date ?? getDeviceDate(nowMs),
       feelsLikeC: feelsLikeC === null ? '' : feelsLike.formatInput(feelsLikeC),
-      rug: entry
-        ? { weightG: entry.rugWeightG, rugId: entry.rugId }
-        : { weightG: horse.currentRugWeightG, rugId: horse.currentRugId },
+      rug: entry ? { weightG: entry.rugWeightG, rugId: entry.rugId } : getCurrentSelection(horse),
     },
   });
   return { form, feelsLikeRule: feelsLike.rule };

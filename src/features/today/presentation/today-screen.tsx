@@ -43,7 +43,6 @@ export function TodayScreen() {
     <Screen>
       <PlaceAndDate />
       <ScrollContent
-        testID="today-scroll-view"
         refreshControl={<PullToRefresh onRefresh={refreshWeather} />}
         contentContainerStyle={styles.content}
       >

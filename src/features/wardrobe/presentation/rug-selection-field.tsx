@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { contentStyles } from '@/components/screen/screen';
 import { ChoiceGrid, OptionTile } from '@/components/ui/choice-grid';
+import type { RugSelection } from '@/features/horses/domain/rug-selection';
 import { useCatalog } from '@/localization/messages-context';
 import { SPACING } from '@/theme/metrics';
 
@@ -12,8 +13,6 @@ import { ChoiceIcon } from './rug-appearance';
 import { formatShortFill } from './rug-labels';
 
 const RUG_TILE_WIDTH = 102;
-
-type RugSelection = Readonly<{ weightG: number | null; rugId: string | null }>;
 
 type RugSelectionFieldProps = Readonly<{
   rugs: readonly Rug[];

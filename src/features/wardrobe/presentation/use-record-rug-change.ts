@@ -3,6 +3,7 @@ import { playSuccessHaptic } from '@/components/ui/haptics';
 import { useShowToast } from '@/components/ui/toast';
 import { updateHorses } from '@/features/horses/application/use-horses';
 import type { Horse } from '@/features/horses/domain/horse';
+import { getCurrentSelection, isSameSelection } from '@/features/horses/domain/rug-selection';
 import { applyRugState, getRugState, type RugState } from '@/features/horses/domain/rug-state';
 import { useStorageMutation } from '@/infrastructure/storage/use-storage-mutation';
 import { useCatalog } from '@/localization/messages-context';
@@ -19,8 +20,10 @@ export type RugChange = Readonly<{
 
 function createRugState({ horse, choice, untilMs }: RugChange): RugState {
   const currentRugId = choice.rug?.id ?? null;
-  const isSameRug =
-    choice.weightG === horse.currentRugWeightG && currentRugId === horse.currentRugId;
+  const isSameRug = isSameSelection(
+    { weightG: choice.weightG, rugId: currentRugId },
+    getCurrentSelection(horse),
+  );
   return {
     currentRugWeightG: choice.weightG,
     currentRugId,

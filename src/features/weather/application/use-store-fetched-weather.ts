@@ -8,7 +8,7 @@ import { forecastStore, readingsStore } from '../data/weather-stores';
 import { getLocationKey } from '../domain/location-setting';
 import type { FetchedWeather } from './fetch-weather';
 
-type StoreRequest = Readonly<{
+type WeatherWriteRequest = Readonly<{
   weather: FetchedWeather;
   /** The manual reading that existed when the fetch started. A later one is not replaced. */
   manualIdAtStart: string | undefined;
@@ -18,7 +18,7 @@ type StoreRequest = Readonly<{
 /** Drops a result that a change of location or Delete all data has superseded. */
 export function useStoreFetchedWeather() {
   const queryClient = useQueryClient();
-  return useStorageMutation(async (storage, request: StoreRequest) => {
+  return useStorageMutation(async (storage, request: WeatherWriteRequest) => {
     const { live, forecast } = request.weather;
     const settings = await readSettings(storage);
     const isObsolete =

@@ -10,7 +10,12 @@ import {
 } from '@/infrastructure/storage/use-storage-mutation';
 
 import { forecastStore, readingsStore } from '../data/weather-stores';
-import { filterByLocation, getLocationKey, type LocationSetting } from '../domain/location-setting';
+import {
+  filterByLocation,
+  filterReadingsByLocation,
+  getLocationKey,
+  type LocationSetting,
+} from '../domain/location-setting';
 import { createManualReading, type ManualWeather, type Readings } from '../domain/weather-reading';
 import { restartAutomaticRefresh } from './use-weather-refresh';
 
@@ -48,10 +53,9 @@ export function useSaveLocation() {
   return useStorageMutation(async (storage, change: LocationChange) => {
     const locationKey = getLocationKey(await updateSettings(storage, change));
     await storage.update(forecastStore, (forecast) => filterByLocation(forecast, locationKey));
-    await storage.update(readingsStore, (readings) => ({
-      ...readings,
-      live: filterByLocation(readings.live, locationKey),
-    }));
+    await storage.update(readingsStore, (readings) =>
+      filterReadingsByLocation(readings, locationKey),
+    );
     restartAutomaticRefresh(queryClient);
   });
 }

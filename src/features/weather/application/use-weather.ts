@@ -15,12 +15,12 @@ import {
   type WeatherContext,
 } from '../domain/active-weather';
 import type { Forecast } from '../domain/forecast';
-import { filterByLocation, getLocationKey } from '../domain/location-setting';
+import {
+  filterByLocation,
+  filterReadingsByLocation,
+  getLocationKey,
+} from '../domain/location-setting';
 import type { Readings } from '../domain/weather-reading';
-
-function filterReadingsByLocation(readings: Readings, locationKey: string): Readings {
-  return { ...readings, live: filterByLocation(readings.live, locationKey) };
-}
 
 export async function readWeatherState(storage: StorageReader) {
   const location = await readSettings(storage);

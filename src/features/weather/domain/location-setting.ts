@@ -1,6 +1,7 @@
 import type { Settings } from '@/features/preferences/domain/settings';
 
 import type { Coordinates } from './coordinates';
+import type { Readings } from './weather-reading';
 
 export type LocationSetting = Pick<Settings, 'locationMode' | 'manualLat' | 'manualLon'>;
 
@@ -24,4 +25,8 @@ export function filterByLocation<T extends { locationKey: string }>(
   locationKey: string,
 ): T | null {
   return record?.locationKey === locationKey ? record : null;
+}
+
+export function filterReadingsByLocation(readings: Readings, locationKey: string): Readings {
+  return { ...readings, live: filterByLocation(readings.live, locationKey) };
 }
